@@ -1,0 +1,7 @@
+"""Outgoing mail."""
+
+from typing import Protocol
+
+
+class MailSender(Protocol):
+    def send_mail(self, *, recipient: str, subject: str, body: str) -> None: ...
