@@ -1,0 +1,211 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+import sqlmodel
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "trade_records",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("zone_id", sa.Uuid(), nullable=False),
+        sa.Column("batch_id", sa.Uuid(), nullable=False),
+        sa.Column("record_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("occurred_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("local_hour", sa.SmallInteger(), nullable=True),
+        sa.Column(
+            "direction",
+            sa.Enum("import", "export", name="direction", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum("customs", "warehouse", "mall", name="source", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("category", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "buyer_age_band",
+            sa.Enum(
+                "<18",
+                "18-24",
+                "25-34",
+                "35-44",
+                "45-54",
+                "55+",
+                "unknown",
+                name="ageband",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("order_count", sa.BigInteger(), nullable=False),
+        sa.Column("goods_value", sa.Numeric(), nullable=False),
+        sa.Column("freight_kg", sa.Numeric(), nullable=False),
+        sa.Column("tax_paid", sa.Numeric(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_trade_records_batch_id"), "trade_records", ["batch_id"], unique=False)
+    op.create_index(
+        "ix_trade_records_zone_date", "trade_records", ["zone_id", "local_date"], unique=False
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("password_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("email"),
+    )
+    op.create_table(
+        "zones",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("currency", sqlmodel.sql.sqltypes.AutoString(length=3), nullable=False),
+        sa.Column("time_zone", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("tax_rate_note", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "counted_sources",
+            sa.ARRAY(
+                sa.Enum("customs", "warehouse", "mall", name="source", native_enum=False, length=32)
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "import_batches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("zone_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "trade",
+                "categorySales",
+                "macro",
+                "externalSeries",
+                name="importtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "previewed",
+                "committed",
+                "deleted",
+                name="batchstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("file_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("rows_ok", sa.Integer(), nullable=False),
+        sa.Column("rows_rejected", sa.Integer(), nullable=False),
+        sa.Column("created_by", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("committed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["zone_id"],
+            ["zones.id"],
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_import_batches_zone_id"), "import_batches", ["zone_id"], unique=False)
+    op.create_table(
+        "members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("zone_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "steward",
+                "operator",
+                "enterprise",
+                "government",
+                name="role",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "invited", "active", "removed", name="memberstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["zone_id"],
+            ["zones.id"],
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("zone_id", "email"),
+    )
+    op.create_index(op.f("ix_members_email"), "members", ["email"], unique=False)
+    op.create_index(op.f("ix_members_user_id"), "members", ["user_id"], unique=False)
+    op.create_table(
+        "monthly_records",
+        sa.Column("zone_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "scope",
+            sa.Enum("macro", "zone", "newRetail", name="scope", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.Column(
+            "direction",
+            sa.Enum("import", "export", name="direction", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("batch_id", sa.Uuid(), nullable=False),
+        sa.Column("order_count", sa.BigInteger(), nullable=True),
+        sa.Column("goods_value", sa.Numeric(), nullable=False),
+        sa.Column("freight_kg", sa.Numeric(), nullable=True),
+        sa.Column("tax_paid", sa.Numeric(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["batch_id"],
+            ["import_batches.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["zone_id"],
+            ["zones.id"],
+        ),
+        sa.PrimaryKeyConstraint("zone_id", "scope", "month", "direction"),
+    )
+    op.create_index(
+        op.f("ix_monthly_records_batch_id"), "monthly_records", ["batch_id"], unique=False
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_monthly_records_batch_id"), table_name="monthly_records")
+    op.drop_table("monthly_records")
+    op.drop_index(op.f("ix_members_user_id"), table_name="members")
+    op.drop_index(op.f("ix_members_email"), table_name="members")
+    op.drop_table("members")
+    op.drop_index(op.f("ix_import_batches_zone_id"), table_name="import_batches")
+    op.drop_table("import_batches")
+    op.drop_table("zones")
+    op.drop_table("users")
+    op.drop_index("ix_trade_records_zone_date", table_name="trade_records")
+    op.drop_index(op.f("ix_trade_records_batch_id"), table_name="trade_records")
+    op.drop_table("trade_records")
