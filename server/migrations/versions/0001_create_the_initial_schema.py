@@ -10,6 +10,176 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "age_band_aggregates",
+        sa.Column("zone_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column(
+            "direction",
+            sa.Enum("import", "export", name="direction", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum("customs", "warehouse", "mall", name="source", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("order_count", sa.BigInteger(), nullable=False),
+        sa.Column("goods_value", sa.Numeric(), nullable=False),
+        sa.Column("freight_kg", sa.Numeric(), nullable=False),
+        sa.Column("tax_paid", sa.Numeric(), nullable=False),
+        sa.Column(
+            "buyer_age_band",
+            sa.Enum(
+                "<18",
+                "18-24",
+                "25-34",
+                "35-44",
+                "45-54",
+                "55+",
+                "unknown",
+                name="ageband",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("zone_id", "local_date", "direction", "source", "buyer_age_band"),
+    )
+    op.create_table(
+        "category_age_band_aggregates",
+        sa.Column("zone_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column(
+            "direction",
+            sa.Enum("import", "export", name="direction", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum("customs", "warehouse", "mall", name="source", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("order_count", sa.BigInteger(), nullable=False),
+        sa.Column("goods_value", sa.Numeric(), nullable=False),
+        sa.Column("freight_kg", sa.Numeric(), nullable=False),
+        sa.Column("tax_paid", sa.Numeric(), nullable=False),
+        sa.Column("category", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "buyer_age_band",
+            sa.Enum(
+                "<18",
+                "18-24",
+                "25-34",
+                "35-44",
+                "45-54",
+                "55+",
+                "unknown",
+                name="ageband",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint(
+            "zone_id", "local_date", "direction", "source", "category", "buyer_age_band"
+        ),
+    )
+    op.create_index(
+        "ix_category_age_band_aggregates_category",
+        "category_age_band_aggregates",
+        ["zone_id", "category", "local_date"],
+        unique=False,
+    )
+    op.create_table(
+        "category_aggregates",
+        sa.Column("zone_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column(
+            "direction",
+            sa.Enum("import", "export", name="direction", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum("customs", "warehouse", "mall", name="source", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("order_count", sa.BigInteger(), nullable=False),
+        sa.Column("goods_value", sa.Numeric(), nullable=False),
+        sa.Column("freight_kg", sa.Numeric(), nullable=False),
+        sa.Column("tax_paid", sa.Numeric(), nullable=False),
+        sa.Column("category", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.PrimaryKeyConstraint("zone_id", "local_date", "direction", "source", "category"),
+    )
+    op.create_table(
+        "daily_aggregates",
+        sa.Column("zone_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column(
+            "direction",
+            sa.Enum("import", "export", name="direction", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum("customs", "warehouse", "mall", name="source", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("order_count", sa.BigInteger(), nullable=False),
+        sa.Column("goods_value", sa.Numeric(), nullable=False),
+        sa.Column("freight_kg", sa.Numeric(), nullable=False),
+        sa.Column("tax_paid", sa.Numeric(), nullable=False),
+        sa.Column(
+            "updated_at",
+            sqlmodel.sql.sqltypes.UTCDateTime(),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("zone_id", "local_date", "direction", "source"),
+    )
+    op.create_table(
+        "hourly_aggregates",
+        sa.Column("zone_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column(
+            "direction",
+            sa.Enum("import", "export", name="direction", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum("customs", "warehouse", "mall", name="source", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("order_count", sa.BigInteger(), nullable=False),
+        sa.Column("goods_value", sa.Numeric(), nullable=False),
+        sa.Column("freight_kg", sa.Numeric(), nullable=False),
+        sa.Column("tax_paid", sa.Numeric(), nullable=False),
+        sa.Column("local_hour", sa.SmallInteger(), nullable=False),
+        sa.Column("newest_record_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("zone_id", "local_date", "direction", "source", "local_hour"),
+    )
+    op.create_table(
+        "monthly_aggregates",
+        sa.Column("zone_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column(
+            "direction",
+            sa.Enum("import", "export", name="direction", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum("customs", "warehouse", "mall", name="source", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("order_count", sa.BigInteger(), nullable=False),
+        sa.Column("goods_value", sa.Numeric(), nullable=False),
+        sa.Column("freight_kg", sa.Numeric(), nullable=False),
+        sa.Column("tax_paid", sa.Numeric(), nullable=False),
+        sa.PrimaryKeyConstraint("zone_id", "local_date", "direction", "source"),
+    )
+    op.create_table(
         "trade_records",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("zone_id", sa.Uuid(), nullable=False),
@@ -209,3 +379,12 @@ def downgrade() -> None:
     op.drop_index("ix_trade_records_zone_date", table_name="trade_records")
     op.drop_index(op.f("ix_trade_records_batch_id"), table_name="trade_records")
     op.drop_table("trade_records")
+    op.drop_table("monthly_aggregates")
+    op.drop_table("hourly_aggregates")
+    op.drop_table("daily_aggregates")
+    op.drop_table("category_aggregates")
+    op.drop_index(
+        "ix_category_age_band_aggregates_category", table_name="category_age_band_aggregates"
+    )
+    op.drop_table("category_age_band_aggregates")
+    op.drop_table("age_band_aggregates")
