@@ -333,6 +333,17 @@ def upgrade() -> None:
     op.create_index(op.f("ix_members_email"), "members", ["email"], unique=False)
     op.create_index(op.f("ix_members_user_id"), "members", ["user_id"], unique=False)
     op.create_table(
+        "report_sequences",
+        sa.Column("zone_id", sa.Uuid(), nullable=False),
+        sa.Column("period_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("last_version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["zone_id"],
+            ["zones.id"],
+        ),
+        sa.PrimaryKeyConstraint("zone_id", "period_key"),
+    )
+    op.create_table(
         "monthly_records",
         sa.Column("zone_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -364,11 +375,41 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_monthly_records_batch_id"), "monthly_records", ["batch_id"], unique=False
     )
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("zone_id", sa.Uuid(), nullable=False),
+        sa.Column("period_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "zh", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("content_md", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("summary", sa.JSON(), nullable=False),
+        sa.Column("data_checksum", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["members.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["zone_id"],
+            ["zones.id"],
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("zone_id", "period_key", "version"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("reports")
     op.drop_index(op.f("ix_monthly_records_batch_id"), table_name="monthly_records")
     op.drop_table("monthly_records")
+    op.drop_table("report_sequences")
     op.drop_index(op.f("ix_members_user_id"), table_name="members")
     op.drop_index(op.f("ix_members_email"), table_name="members")
     op.drop_table("members")
