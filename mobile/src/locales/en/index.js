@@ -1,0 +1,35 @@
+import analysis from './analysis.json'
+import auth from './auth.json'
+import bigScreen from './bigScreen.json'
+import common from './common.json'
+import connectedSystems from './connectedSystems.json'
+import externalSeries from './externalSeries.json'
+import forecast from './forecast.json'
+import history from './history.json'
+import imports from './imports.json'
+import live from './live.json'
+import members from './members.json'
+import more from './more.json'
+import navigation from './navigation.json'
+import policies from './policies.json'
+import reports from './reports.json'
+import zones from './zones.json'
+
+export const englishBundles = [
+  analysis,
+  auth,
+  bigScreen,
+  common,
+  connectedSystems,
+  externalSeries,
+  forecast,
+  history,
+  imports,
+  live,
+  members,
+  more,
+  navigation,
+  policies,
+  reports,
+  zones,
+]
