@@ -1,0 +1,70 @@
+"""Sums of trade records, which screens read in place of the records."""
+
+from datetime import date, datetime
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import BigInteger, Index, SmallInteger, func
+from sqlmodel import Field, SQLModel
+
+from tallyport.enums import AgeBand, Direction, Source
+from tallyport.models.columns import create_enum_type
+
+UNKNOWN_HOUR = -1
+"""The `local_hour` of the records that have a date but no time."""
+
+
+class Aggregate(SQLModel):
+    """The columns of every aggregate. As in `TradeRecord`, `zone_id` has no foreign key."""
+
+    zone_id: UUID = Field(primary_key=True)
+    local_date: date = Field(primary_key=True)
+    direction: Direction = Field(sa_type=create_enum_type(Direction), primary_key=True)
+    source: Source = Field(sa_type=create_enum_type(Source), primary_key=True)
+    order_count: int = Field(sa_type=BigInteger)
+    goods_value: Decimal
+    freight_kg: Decimal
+    tax_paid: Decimal
+
+
+class DailyAggregate(Aggregate, table=True):
+    __tablename__ = "daily_aggregates"
+
+    updated_at: datetime = Field(sa_column_kwargs={"server_default": func.now()})
+
+
+class MonthlyAggregate(Aggregate, table=True):
+    """`local_date` is the first day of the month."""
+
+    __tablename__ = "monthly_aggregates"
+
+
+class HourlyAggregate(Aggregate, table=True):
+    __tablename__ = "hourly_aggregates"
+
+    local_hour: int = Field(sa_type=SmallInteger, primary_key=True)
+    newest_record_at: datetime
+
+
+class CategoryAggregate(Aggregate, table=True):
+    __tablename__ = "category_aggregates"
+
+    category: str = Field(primary_key=True)
+
+
+class AgeBandAggregate(Aggregate, table=True):
+    __tablename__ = "age_band_aggregates"
+
+    buyer_age_band: AgeBand = Field(sa_type=create_enum_type(AgeBand), primary_key=True)
+
+
+class CategoryAgeBandAggregate(Aggregate, table=True):
+    """The largest aggregate. Screens read it for one category at a time."""
+
+    __tablename__ = "category_age_band_aggregates"
+    __table_args__ = (
+        Index("ix_category_age_band_aggregates_category", "zone_id", "category", "local_date"),
+    )
+
+    category: str = Field(primary_key=True)
+    buyer_age_band: AgeBand = Field(sa_type=create_enum_type(AgeBand), primary_key=True)

@@ -1,0 +1,95 @@
+"""Reads the totals of periods with their period-on-period and year-on-year changes."""
+
+from collections.abc import Sequence
+from datetime import date
+from decimal import Decimal
+from typing import NamedTuple
+
+from sqlmodel import Session
+
+from tallyport.analytics.arithmetic import compute_change_percent
+from tallyport.analytics.compared_ranges import ComparedRanges, list_compared_ranges
+from tallyport.analytics.coverage import get_data_range
+from tallyport.analytics.periods import MIN_DATE, DateRange, Period
+from tallyport.analytics.selection import Selection
+from tallyport.analytics.series import Total
+from tallyport.analytics.totals import read_totals
+
+
+class Comparison(NamedTuple):
+    current_range: DateRange
+    earlier_range: DateRange
+    current: Total
+    earlier: Total
+
+    @property
+    def change_percent(self) -> Decimal | None:
+        return compute_change_percent(self.current.value, self.earlier.value)
+
+
+class PeriodFigures(NamedTuple):
+    """A comparison is None until the period has a complete day to compare."""
+
+    period: Period
+    total: Total
+    previous: Comparison | None
+    year_earlier: Comparison | None
+
+
+class _PeriodRanges(NamedTuple):
+    """The ranges whose totals make up one `PeriodFigures`."""
+
+    whole: DateRange
+    previous: list[ComparedRanges]
+    year_earlier: list[ComparedRanges]
+
+    def list_ranges(self) -> list[DateRange]:
+        pairs = self.previous + self.year_earlier
+        return [self.whole, *(date_range for pair in pairs for date_range in pair)]
+
+
+def read_period_figures(
+    session: Session, *, selection: Selection, periods: Sequence[Period], today: date
+) -> list[PeriodFigures]:
+    """Return the figures of each of `periods`, in the same order."""
+    data_range = get_data_range(session, selection=selection)
+    newest_data_date = data_range.end_date if data_range else MIN_DATE
+    period_ranges = [_get_period_ranges(period, today, newest_data_date) for period in periods]
+    totals = read_totals(
+        session,
+        selection=selection,
+        ranges=[date_range for ranges in period_ranges for date_range in ranges.list_ranges()],
+    )
+    return [
+        PeriodFigures(
+            period,
+            totals[ranges.whole],
+            _select_comparison(ranges.previous, totals),
+            _select_comparison(ranges.year_earlier, totals),
+        )
+        for period, ranges in zip(periods, period_ranges, strict=True)
+    ]
+
+
+def _get_period_ranges(period: Period, today: date, newest_data_date: date) -> _PeriodRanges:
+    whole = period.date_range
+    previous, year_earlier = (
+        list_compared_ranges(
+            whole, earlier.date_range, today=today, newest_data_date=newest_data_date
+        )
+        for earlier in (period.get_previous(), period.get_year_earlier())
+    )
+    return _PeriodRanges(whole, previous, year_earlier)
+
+
+def _select_comparison(
+    candidates: list[ComparedRanges], totals: dict[DateRange, Total]
+) -> Comparison | None:
+    """Return the first candidate that splits no monthly total, or else the last one."""
+    comparison = None
+    for current_range, earlier_range in candidates:
+        current, earlier = totals[current_range], totals[earlier_range]
+        comparison = Comparison(current_range, earlier_range, current, earlier)
+        if not (current.splits_monthly_total or earlier.splits_monthly_total):
+            break
+    return comparison

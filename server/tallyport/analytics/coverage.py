@@ -1,0 +1,52 @@
+"""Which dates have data. The direction and category of a selection do not narrow them."""
+
+from datetime import date
+
+from sqlmodel import Session, col, func, select
+
+from tallyport.analytics.periods import DateRange, Period, PeriodType
+from tallyport.analytics.selection import Selection, match_date_range
+from tallyport.models.aggregates import DailyAggregate
+from tallyport.models.records import MonthlyRecord
+
+
+def get_data_range(session: Session, *, selection: Selection) -> DateRange | None:
+    """Return the first and last dates with data. A monthly record covers its whole month."""
+    first_date, last_date = session.exec(
+        select(func.min(DailyAggregate.local_date), func.max(DailyAggregate.local_date)).where(
+            selection.match_sources(DailyAggregate)
+        )
+    ).one()
+    dates = [first_date, last_date] if first_date else []
+    if selection.uses_monthly_records:
+        first_month, last_month = session.exec(
+            select(func.min(MonthlyRecord.month), func.max(MonthlyRecord.month)).where(
+                selection.match_monthly_records()
+            )
+        ).one()
+        if first_month:
+            dates += [first_month, Period(PeriodType.MONTH, last_month).end_date]
+    return DateRange(min(dates), max(dates)) if dates else None
+
+
+def list_record_dates(
+    session: Session, *, selection: Selection, date_range: DateRange
+) -> list[date]:
+    """Return the dates in `date_range` that have trade records, oldest first."""
+    statement = (
+        select(col(DailyAggregate.local_date))
+        .where(selection.match_sources(DailyAggregate))
+        .where(match_date_range(DailyAggregate, date_range))
+        .distinct()
+        .order_by(col(DailyAggregate.local_date))
+    )
+    return list(session.exec(statement))
+
+
+def get_latest_record_date(session: Session, *, selection: Selection, today: date) -> date | None:
+    """Return the last date with trade records that is not after `today`."""
+    return session.exec(
+        select(func.max(DailyAggregate.local_date)).where(
+            selection.match_sources(DailyAggregate), DailyAggregate.local_date <= today
+        )
+    ).one()
