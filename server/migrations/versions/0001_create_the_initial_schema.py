@@ -180,6 +180,25 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("zone_id", "local_date", "direction", "source"),
     )
     op.create_table(
+        "one_time_codes",
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("code_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("email"),
+    )
+    op.create_table(
+        "rate_limit_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_rate_limit_events_expires_at"), "rate_limit_events", ["expires_at"], unique=False
+    )
+    op.create_index(op.f("ix_rate_limit_events_key"), "rate_limit_events", ["key"], unique=False)
+    op.create_table(
         "trade_records",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("zone_id", sa.Uuid(), nullable=False),
@@ -293,6 +312,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(op.f("ix_import_batches_zone_id"), "import_batches", ["zone_id"], unique=False)
+    op.create_table(
+        "login_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_verified_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_login_sessions_user_id"), "login_sessions", ["user_id"], unique=False)
     op.create_table(
         "members",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -413,6 +445,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_members_user_id"), table_name="members")
     op.drop_index(op.f("ix_members_email"), table_name="members")
     op.drop_table("members")
+    op.drop_index(op.f("ix_login_sessions_user_id"), table_name="login_sessions")
+    op.drop_table("login_sessions")
     op.drop_index(op.f("ix_import_batches_zone_id"), table_name="import_batches")
     op.drop_table("import_batches")
     op.drop_table("zones")
@@ -420,6 +454,10 @@ def downgrade() -> None:
     op.drop_index("ix_trade_records_zone_date", table_name="trade_records")
     op.drop_index(op.f("ix_trade_records_batch_id"), table_name="trade_records")
     op.drop_table("trade_records")
+    op.drop_index(op.f("ix_rate_limit_events_key"), table_name="rate_limit_events")
+    op.drop_index(op.f("ix_rate_limit_events_expires_at"), table_name="rate_limit_events")
+    op.drop_table("rate_limit_events")
+    op.drop_table("one_time_codes")
     op.drop_table("monthly_aggregates")
     op.drop_table("hourly_aggregates")
     op.drop_table("daily_aggregates")
