@@ -3,6 +3,7 @@
 import sqlalchemy as sa
 import sqlmodel
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -44,6 +45,11 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.PrimaryKeyConstraint("zone_id", "local_date", "direction", "source", "buyer_age_band"),
+    )
+    op.create_table(
+        "bundle_versions",
+        sa.Column("fingerprint", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.PrimaryKeyConstraint("fingerprint"),
     )
     op.create_table(
         "category_age_band_aggregates",
@@ -138,6 +144,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("zone_id", "local_date", "direction", "source"),
     )
     op.create_table(
+        "external_points",
+        sa.Column("series_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.Column("value", sa.Numeric(), nullable=False),
+        sa.PrimaryKeyConstraint("series_id", "month"),
+    )
+    op.create_table(
         "hourly_aggregates",
         sa.Column("zone_id", sa.Uuid(), nullable=False),
         sa.Column("local_date", sa.Date(), nullable=False),
@@ -160,6 +173,42 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("zone_id", "local_date", "direction", "source", "local_hour"),
     )
     op.create_table(
+        "monthly_age_band_aggregates",
+        sa.Column("zone_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column(
+            "direction",
+            sa.Enum("import", "export", name="direction", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum("customs", "warehouse", "mall", name="source", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("order_count", sa.BigInteger(), nullable=False),
+        sa.Column("goods_value", sa.Numeric(), nullable=False),
+        sa.Column("freight_kg", sa.Numeric(), nullable=False),
+        sa.Column("tax_paid", sa.Numeric(), nullable=False),
+        sa.Column(
+            "buyer_age_band",
+            sa.Enum(
+                "<18",
+                "18-24",
+                "25-34",
+                "35-44",
+                "45-54",
+                "55+",
+                "unknown",
+                name="ageband",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("zone_id", "local_date", "direction", "source", "buyer_age_band"),
+    )
+    op.create_table(
         "monthly_aggregates",
         sa.Column("zone_id", sa.Uuid(), nullable=False),
         sa.Column("local_date", sa.Date(), nullable=False),
@@ -178,6 +227,66 @@ def upgrade() -> None:
         sa.Column("freight_kg", sa.Numeric(), nullable=False),
         sa.Column("tax_paid", sa.Numeric(), nullable=False),
         sa.PrimaryKeyConstraint("zone_id", "local_date", "direction", "source"),
+    )
+    op.create_table(
+        "monthly_category_age_band_aggregates",
+        sa.Column("zone_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column(
+            "direction",
+            sa.Enum("import", "export", name="direction", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum("customs", "warehouse", "mall", name="source", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("order_count", sa.BigInteger(), nullable=False),
+        sa.Column("goods_value", sa.Numeric(), nullable=False),
+        sa.Column("freight_kg", sa.Numeric(), nullable=False),
+        sa.Column("tax_paid", sa.Numeric(), nullable=False),
+        sa.Column("category", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "buyer_age_band",
+            sa.Enum(
+                "<18",
+                "18-24",
+                "25-34",
+                "35-44",
+                "45-54",
+                "55+",
+                "unknown",
+                name="ageband",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint(
+            "zone_id", "local_date", "direction", "source", "category", "buyer_age_band"
+        ),
+    )
+    op.create_table(
+        "monthly_category_aggregates",
+        sa.Column("zone_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column(
+            "direction",
+            sa.Enum("import", "export", name="direction", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum("customs", "warehouse", "mall", name="source", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("order_count", sa.BigInteger(), nullable=False),
+        sa.Column("goods_value", sa.Numeric(), nullable=False),
+        sa.Column("freight_kg", sa.Numeric(), nullable=False),
+        sa.Column("tax_paid", sa.Numeric(), nullable=False),
+        sa.Column("category", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.PrimaryKeyConstraint("zone_id", "local_date", "direction", "source", "category"),
     )
     op.create_table(
         "one_time_codes",
@@ -269,6 +378,63 @@ def upgrade() -> None:
         ),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "forecast_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("zone_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "metric",
+            sa.Enum(
+                "goodsValue",
+                "orderCount",
+                "freightKg",
+                "taxPaid",
+                name="metric",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "queued", "running", "done", "failed", name="runstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "error",
+            sa.Enum(
+                "queue_unavailable",
+                "worker_unavailable",
+                "worker_lost",
+                "insufficient_history",
+                "computation_failed",
+                name="failurecode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("queued_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("started_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("finished_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("lease_expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["zone_id"],
+            ["zones.id"],
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_forecast_runs_zone_id"), "forecast_runs", ["zone_id"], unique=False)
+    op.create_index(
+        "uq_forecast_runs_active_zone",
+        "forecast_runs",
+        ["zone_id"],
+        unique=True,
+        postgresql_where=sa.text("state IN ('queued', 'running')"),
     )
     op.create_table(
         "import_batches",
@@ -376,6 +542,116 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("zone_id", "period_key"),
     )
     op.create_table(
+        "external_series",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("zone_id", sa.Uuid(), nullable=True),
+        sa.Column("batch_id", sa.Uuid(), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("series_code", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "imported", "economic", "calendar", name="serieskind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("label", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("chinese_label", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("provider", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("chinese_provider", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("licence", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("last_synced_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["batch_id"],
+            ["import_batches.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["zone_id"],
+            ["zones.id"],
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_external_series_batch_id"), "external_series", ["batch_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_external_series_zone_id"), "external_series", ["zone_id"], unique=False
+    )
+    op.create_table(
+        "forecast_points",
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.Column("predicted", sa.Numeric(), nullable=False),
+        sa.Column("lower", sa.Numeric(), nullable=False),
+        sa.Column("upper", sa.Numeric(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["run_id"],
+            ["forecast_runs.id"],
+        ),
+        sa.PrimaryKeyConstraint("run_id", "month"),
+    )
+    op.create_table(
+        "forecast_summaries",
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "scope",
+            sa.Enum("macro", "zone", "newRetail", name="scope", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("start_month", sa.Date(), nullable=False),
+        sa.Column("actual_values", sa.ARRAY(sa.Numeric()), nullable=False),
+        sa.Column("holdout_predictions", sa.ARRAY(sa.Numeric()), nullable=False),
+        sa.Column(
+            "estimators",
+            sa.ARRAY(
+                sa.Enum(
+                    "gaussianProcess",
+                    "exponentialSmoothing",
+                    "neuralNetwork",
+                    "gradientBoosting",
+                    "constant",
+                    name="estimatorname",
+                    native_enum=False,
+                    length=32,
+                )
+            ),
+            nullable=False,
+        ),
+        sa.Column("mape", sa.Numeric(), nullable=True),
+        sa.Column("seasonal_naive_mape", sa.Numeric(), nullable=True),
+        sa.Column("variables_used", sa.Integer(), nullable=False),
+        sa.Column("variables_dropped", sa.Integer(), nullable=False),
+        sa.Column("drivers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["run_id"],
+            ["forecast_runs.id"],
+        ),
+        sa.PrimaryKeyConstraint("run_id"),
+    )
+    op.create_table(
+        "forecast_variables",
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.Column("series_code", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "drop_reason",
+            sa.Enum(
+                "missingValues",
+                "noVariation",
+                "seriesLimit",
+                "constantHistory",
+                name="dropreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["run_id"],
+            ["forecast_runs.id"],
+        ),
+        sa.PrimaryKeyConstraint("run_id", "series_code"),
+    )
+    op.create_table(
         "monthly_records",
         sa.Column("zone_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -441,6 +717,12 @@ def downgrade() -> None:
     op.drop_table("reports")
     op.drop_index(op.f("ix_monthly_records_batch_id"), table_name="monthly_records")
     op.drop_table("monthly_records")
+    op.drop_table("forecast_variables")
+    op.drop_table("forecast_summaries")
+    op.drop_table("forecast_points")
+    op.drop_index(op.f("ix_external_series_zone_id"), table_name="external_series")
+    op.drop_index(op.f("ix_external_series_batch_id"), table_name="external_series")
+    op.drop_table("external_series")
     op.drop_table("report_sequences")
     op.drop_index(op.f("ix_members_user_id"), table_name="members")
     op.drop_index(op.f("ix_members_email"), table_name="members")
@@ -449,6 +731,13 @@ def downgrade() -> None:
     op.drop_table("login_sessions")
     op.drop_index(op.f("ix_import_batches_zone_id"), table_name="import_batches")
     op.drop_table("import_batches")
+    op.drop_index(
+        "uq_forecast_runs_active_zone",
+        table_name="forecast_runs",
+        postgresql_where=sa.text("state IN ('queued', 'running')"),
+    )
+    op.drop_index(op.f("ix_forecast_runs_zone_id"), table_name="forecast_runs")
+    op.drop_table("forecast_runs")
     op.drop_table("zones")
     op.drop_table("users")
     op.drop_index("ix_trade_records_zone_date", table_name="trade_records")
@@ -458,12 +747,17 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_rate_limit_events_expires_at"), table_name="rate_limit_events")
     op.drop_table("rate_limit_events")
     op.drop_table("one_time_codes")
+    op.drop_table("monthly_category_aggregates")
+    op.drop_table("monthly_category_age_band_aggregates")
     op.drop_table("monthly_aggregates")
+    op.drop_table("monthly_age_band_aggregates")
     op.drop_table("hourly_aggregates")
+    op.drop_table("external_points")
     op.drop_table("daily_aggregates")
     op.drop_table("category_aggregates")
     op.drop_index(
         "ix_category_age_band_aggregates_category", table_name="category_age_band_aggregates"
     )
     op.drop_table("category_age_band_aggregates")
+    op.drop_table("bundle_versions")
     op.drop_table("age_band_aggregates")
