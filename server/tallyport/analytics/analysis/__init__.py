@@ -1,0 +1,1 @@
+"""Breaks one month, quarter or year down by time, category or age band."""

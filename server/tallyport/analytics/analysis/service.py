@@ -1,0 +1,113 @@
+"""Builds the analysis of one period."""
+
+from dataclasses import replace
+from datetime import date, datetime
+
+from sqlmodel import Session
+
+from tallyport.analytics.analysis.group_readers import (
+    get_bucket_type,
+    read_buckets,
+    read_groups,
+    read_trade_period,
+)
+from tallyport.analytics.analysis.groups import (
+    build_items,
+    build_period_group,
+    list_declining_categories,
+)
+from tallyport.analytics.analysis.period_options import (
+    list_data_months,
+    list_period_keys,
+    select_default_period,
+)
+from tallyport.analytics.analysis.schemas import (
+    AnalysisFigures,
+    AnalysisQuery,
+    AnalysisResponse,
+    Dimension,
+)
+from tallyport.analytics.arithmetic import round_value
+from tallyport.analytics.comparisons import read_period_figures
+from tallyport.analytics.periods import Period, PeriodType
+from tallyport.analytics.schemas import ComparisonResponse
+from tallyport.analytics.selection import Selection
+from tallyport.analytics.totals import read_totals
+from tallyport.models.zones import Zone
+
+
+def get_analysis(
+    session: Session, *, zone: Zone, query: AnalysisQuery, now: datetime
+) -> AnalysisResponse:
+    today = zone.to_local_time(now).date()
+    selection = Selection(
+        zone,
+        metric=query.metric,
+        direction=query.direction.to_direction(),
+        source=query.source,
+        category=query.category,
+    )
+    data_months = list_data_months(session, selection=selection)
+    if query.period_key is None:
+        period = select_default_period(query.period_type, data_months, today)
+    else:
+        period = Period.from_key(query.period_key)
+    figures = _read_figures(session, selection=selection, period=period, query=query, today=today)
+    return AnalysisResponse(
+        period_key=period.key,
+        period_type=period.type,
+        period_keys=list_period_keys(period.type, [*data_months, today, period.start_date]),
+        previous_period_key=period.get_previous().key,
+        is_running=not period.has_ended(today),
+        dimension=query.dimension,
+        metric=query.metric,
+        **dict(figures),
+    )
+
+
+def _read_figures(
+    session: Session, *, selection: Selection, period: Period, query: AnalysisQuery, today: date
+) -> AnalysisFigures:
+    # A period is compared whole from any date after its end.
+    reference_date = date.max if query.compare_whole_period else today
+    trade_period = read_trade_period(
+        session, selection=selection, period=period, today=reference_date
+    )
+    figures = trade_period.figures
+    categories = read_groups(session, trade_period=trade_period, dimension=Dimension.CATEGORY)
+
+    if query.dimension == Dimension.TIME:
+        buckets = read_buckets(session, selection=selection, period=period, today=reference_date)
+        groups = [
+            build_period_group(bucket, today)
+            for bucket in buckets
+            if bucket.period.start_date <= today or bucket.total.has_data
+        ]
+        if get_bucket_type(period) == PeriodType.MONTH:
+            # Month buckets include monthly totals, so their sum must too.
+            [figures] = read_period_figures(
+                session, selection=selection, periods=[period], today=reference_date
+            )
+    else:
+        groups = categories
+        if query.dimension == Dimension.AGE_BAND:
+            groups = read_groups(session, trade_period=trade_period, dimension=query.dimension)
+        groups = [group for group in groups if group.value is not None]
+
+    has_monthly_total = _has_monthly_total(session, selection=selection, period=period)
+    return AnalysisFigures(
+        total=round_value(figures.total.value, query.metric),
+        previous=ComparisonResponse.from_comparison(figures.previous, query.metric),
+        year_earlier=ComparisonResponse.from_comparison(figures.year_earlier, query.metric),
+        day_count=period.date_range.day_count,
+        recorded_day_count=len(trade_period.record_dates),
+        excludes_monthly_totals=has_monthly_total and not figures.total.has_monthly_total,
+        items=build_items(groups, query.metric),
+        declining_categories=list_declining_categories(categories, query.metric),
+    )
+
+
+def _has_monthly_total(session: Session, *, selection: Selection, period: Period) -> bool:
+    unfiltered = replace(selection, source=None, category=None)
+    totals = read_totals(session, selection=unfiltered, ranges=[period.date_range])
+    return totals[period.date_range].has_monthly_total
