@@ -1,0 +1,137 @@
+import { area, line } from 'd3-shape'
+
+import { createYScale } from './layout'
+import { getPlotValues, stackBars, UNFINISHED_OPACITY } from './series'
+
+const BAR_WIDTH_RATIO = 0.68
+const MAX_BAR_WIDTH = 48
+const BAR_RADIUS = 4
+const AREA_OPACITY = 0.12
+const DOT_RADIUS = 3
+const BACK_TO_FRONT_TYPES = ['band', 'dashed', 'area', 'line']
+
+function buildBarPath({ left, width, top, bottom, radius }) {
+  const right = left + width
+  return (
+    `M${left},${bottom}V${top + radius}Q${left},${top} ${left + radius},${top}` +
+    `H${right - radius}Q${right},${top} ${right},${top + radius}V${bottom}Z`
+  )
+}
+
+function buildBarShapes({ layout, points, series }) {
+  const yScale = createYScale(layout)
+  const width = Math.min(layout.step * BAR_WIDTH_RATIO, MAX_BAR_WIDTH)
+  return stackBars(points, series).flatMap((segments, pointIndex) =>
+    segments.map((segment) => {
+      const top = yScale(Math.max(segment.start, segment.end))
+      const bottom = yScale(Math.min(segment.start, segment.end))
+      const radius = segment === segments.at(-1) ? Math.min(BAR_RADIUS, width / 3, bottom - top) : 0
+      const left = layout.xPositions[pointIndex] - width / 2
+      return {
+        tag: 'path',
+        d: buildBarPath({ left, width, top, bottom, radius }),
+        fill: segment.color,
+        fillOpacity: points[pointIndex].isUnfinished ? UNFINISHED_OPACITY : 1,
+      }
+    }),
+  )
+}
+
+function buildLinePath(layout, values) {
+  return line()
+    .defined((value) => value !== null)
+    .x((_, index) => layout.xPositions[index])
+    .y(createYScale(layout))(values)
+}
+
+function buildAreaPath(layout, lowerValues, upperValues) {
+  const yScale = createYScale(layout)
+  return area()
+    .defined((value) => value !== null)
+    .x((_, index) => layout.xPositions[index])
+    .y0((_, index) => yScale(lowerValues[index]))
+    .y1(yScale)(upperValues)
+}
+
+function buildBandShape({ layout, points }, { key, upperKey, joinsKey, color }) {
+  const lowerValues = getPlotValues(points, { key, joinsKey })
+  const upperValues = getPlotValues(points, { key: upperKey, joinsKey })
+  return { tag: 'path', d: buildAreaPath(layout, lowerValues, upperValues), fill: color }
+}
+
+/** Marks unfinished points, and points between two gaps, which a path would not show. */
+function buildDotShapes({ layout, points, palette }, values, color) {
+  const yScale = createYScale(layout)
+  return values.flatMap((value, index) => {
+    const { isUnfinished } = points[index]
+    const isIsolated = (values[index - 1] ?? values[index + 1] ?? null) === null
+    if (value === null || !(isIsolated || isUnfinished)) return []
+    return {
+      tag: 'circle',
+      cx: layout.xPositions[index],
+      cy: yScale(value),
+      r: DOT_RADIUS,
+      fill: isUnfinished ? palette.background : color,
+      stroke: color,
+      strokeWidth: 1.5,
+    }
+  })
+}
+
+function createStrokeShape(layout, values, attributes) {
+  return {
+    tag: 'path',
+    d: buildLinePath(layout, values),
+    fill: 'none',
+    strokeWidth: layout.step < 3 ? 1.25 : 2,
+    strokeLinejoin: 'round',
+    strokeLinecap: 'round',
+    ...attributes,
+  }
+}
+
+function buildDashedShape({ layout, points }, dashedSeries) {
+  const attributes = { stroke: dashedSeries.color, strokeWidth: 1.5, strokeDasharray: '3 4' }
+  return createStrokeShape(layout, getPlotValues(points, dashedSeries), attributes)
+}
+
+function buildLineShapes(chart, lineSeries) {
+  const { layout, points } = chart
+  const stroke = lineSeries.color
+  const values = getPlotValues(points, lineSeries)
+  const finishedValues = values.map((value, index) => (points[index].isUnfinished ? null : value))
+  // The opaque stroke covers the lighter one everywhere except next to an unfinished point.
+  return [
+    createStrokeShape(layout, values, { stroke, strokeOpacity: UNFINISHED_OPACITY }),
+    createStrokeShape(layout, finishedValues, { stroke }),
+    ...buildDotShapes(chart, values, stroke),
+  ]
+}
+
+function buildAreaShapes(chart, areaSeries) {
+  const values = getPlotValues(chart.points, areaSeries)
+  const baseline = values.map(() => chart.layout.domain[0])
+  const d = buildAreaPath(chart.layout, baseline, values)
+  return [
+    { tag: 'path', d, fill: areaSeries.color, fillOpacity: AREA_OPACITY },
+    ...buildLineShapes(chart, areaSeries),
+  ]
+}
+
+const SHAPE_BUILDERS = {
+  band: buildBandShape,
+  dashed: buildDashedShape,
+  area: buildAreaShapes,
+  line: buildLineShapes,
+}
+
+/** @returns {import('./axisShapes').Shape[]} The marks of `chart.series`, back to front. */
+export function buildSeriesShapes(chart) {
+  const pathShapes = BACK_TO_FRONT_TYPES.flatMap((type) =>
+    chart.series.filter((series) => series.type === type),
+  )
+    .flatMap((series) => SHAPE_BUILDERS[series.type](chart, series))
+    // d3 returns a null path for a series without values.
+    .filter((shape) => shape.d !== null)
+  return [...buildBarShapes(chart), ...pathShapes]
+}

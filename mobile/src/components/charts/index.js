@@ -1,0 +1,3 @@
+export { Chart } from './Chart'
+export { DonutChart } from './DonutChart'
+export { RankedBars } from './RankedBars'

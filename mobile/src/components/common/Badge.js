@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native'
+
+import { radii, spacing, tones } from '@/theme'
+
+import { Icon } from './Icon'
+import { Row } from './Layout'
+import { Text } from './Text'
+
+export function Badge({ label, tone = 'grey', icon, accessibilityLabel }) {
+  const { fill, text } = tones[tone]
+  // The outer row keeps the badge at its content's width inside a column.
+  return (
+    <Row>
+      <Row gap={spacing.xs} style={[styles.badge, { backgroundColor: fill }]}>
+        {icon ? <Icon name={icon} size={13} color={text} /> : null}
+        <Text
+          variant="caption"
+          color={text}
+          numberOfLines={1}
+          aria-label={accessibilityLabel}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      </Row>
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  badge: { flexShrink: 1, borderRadius: radii.pill, paddingHorizontal: 7, paddingVertical: 2 },
+  label: { fontSize: 11, fontWeight: '700' },
+})

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native'
+
+import { useIsTablet } from '@/hooks/useIsTablet'
+import { spacing } from '@/theme'
+
+export function Stack({ gap = spacing.md, style, ...viewProps }) {
+  return <View {...viewProps} style={[{ gap }, style]} />
+}
+
+export function Row({ gap = spacing.sm, isSpread = false, style, ...viewProps }) {
+  return <View {...viewProps} style={[styles.row, { gap }, isSpread && styles.spread, style]} />
+}
+
+/** Places `left` and `right` side by side on a tablet and stacks them on a phone. */
+export function Columns({ left, right, leftFlex = 1, rightFlex = 1, isFullHeight = false }) {
+  const isTablet = useIsTablet()
+  return (
+    <Stack style={[isTablet && styles.columns, isFullHeight && styles.fullHeight]}>
+      <Stack style={isTablet && { flex: leftFlex }}>{left}</Stack>
+      <Stack style={isTablet && [{ flex: rightFlex }, isFullHeight && styles.rightPane]}>
+        {right}
+      </Stack>
+    </Stack>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  spread: { justifyContent: 'space-between' },
+  columns: { flexDirection: 'row' },
+  // Full-height columns hold scrolling panes, whose own page paddings overlap to form the gap.
+  fullHeight: { flex: 1, gap: 0 },
+  rightPane: { marginLeft: -spacing.lg },
+})

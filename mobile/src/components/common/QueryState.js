@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next'
+
+import { getErrorMessage } from '@/api/errors'
+import { useIsOnline } from '@/hooks/useIsOnline'
+
+import { EmptyState } from './EmptyState'
+import { Notice } from './Notice'
+import { Skeleton } from './Skeleton'
+
+const FORBIDDEN_STATUS = 403
+
+/**
+ * Renders `children(data)`, or else the query's loading, empty, error or offline state. Cached data
+ * stays visible when a refetch fails. With `isPolling`, the caller marks stale data itself, and only
+ * a 403 adds a notice.
+ */
+export function QueryState({ query, isEmpty, empty, skeleton = 'chart', isPolling, children }) {
+  const { t } = useTranslation()
+  const isOnline = useIsOnline()
+  const { data, error } = query
+  const retryAction = { label: t('ui.retry'), onPress: () => query.refetch() }
+
+  if (data === undefined) {
+    if (!isOnline) {
+      return (
+        <EmptyState
+          icon="cloud-off-outline"
+          tone="grey"
+          title={t('ui.notCachedTitle')}
+          message={t('ui.notCachedMessage')}
+        />
+      )
+    }
+    if (!error) return <Skeleton variant={skeleton} />
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="red"
+        title={t('ui.loadFailed')}
+        message={getErrorMessage(error, t)}
+        action={retryAction}
+      />
+    )
+  }
+
+  const hasRefetchNotice =
+    isOnline && query.isRefetchError && (!isPolling || error.status === FORBIDDEN_STATUS)
+  return (
+    <>
+      {hasRefetchNotice && (
+        <Notice tone="amber" title={t('ui.refreshFailed')} action={retryAction}>
+          {getErrorMessage(error, t)}
+        </Notice>
+      )}
+      {isEmpty?.(data) ? empty : children?.(data)}
+    </>
+  )
+}

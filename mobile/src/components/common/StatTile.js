@@ -1,0 +1,80 @@
+import { Children } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useIsTablet } from '@/hooks/useIsTablet'
+import { colors, spacing, typography } from '@/theme'
+
+import { Card, cardStyle } from './Card'
+import { FittedText } from './FittedText'
+import { Row } from './Layout'
+import { Text } from './Text'
+import { Touchable } from './Touchable'
+
+export function StatTile({
+  label,
+  value,
+  color,
+  isSelected,
+  isMuted,
+  children,
+  ...touchableProps
+}) {
+  return (
+    <Touchable
+      {...touchableProps}
+      aria-selected={isSelected}
+      style={[cardStyle, styles.tile, isSelected && styles.selected, isMuted && styles.muted]}
+    >
+      <View>
+        <Text variant="label">{label}</Text>
+        <FittedText fontSize={24} color={isMuted ? colors.muted : color}>
+          {value}
+        </FittedText>
+      </View>
+      {children}
+    </Touchable>
+  )
+}
+
+/** Lays its children out two to a row on a phone and up to four to a row on a tablet. */
+export function TileGrid({ children }) {
+  const flexBasis = useIsTablet() ? '21%' : '40%'
+  return (
+    <View style={styles.grid}>
+      {Children.toArray(children).map((child) => (
+        <View key={child.key} style={[styles.gridCell, { flexBasis }]}>
+          {child}
+        </View>
+      ))}
+    </View>
+  )
+}
+
+export function StatRow({ items }) {
+  return (
+    <Card>
+      <Row style={styles.statRow}>
+        {items.map(({ label, value }) => (
+          <View key={label} accessible style={styles.stat}>
+            <FittedText fontSize={typography.title.fontSize} align="center">
+              {value}
+            </FittedText>
+            <Text variant="caption" align="center">
+              {label}
+            </Text>
+          </View>
+        ))}
+      </Row>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, gap: 6, padding: spacing.md },
+  selected: { borderColor: colors.primary, borderWidth: 2, padding: spacing.md - 1 },
+  muted: { backgroundColor: colors.divider },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  gridCell: { flexGrow: 1 },
+  statRow: { alignItems: 'flex-start' },
+  stat: { flex: 1 },
+})
