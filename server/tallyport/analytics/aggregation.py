@@ -19,7 +19,10 @@ from tallyport.models.aggregates import (
     CategoryAggregate,
     DailyAggregate,
     HourlyAggregate,
+    MonthlyAgeBandAggregate,
     MonthlyAggregate,
+    MonthlyCategoryAgeBandAggregate,
+    MonthlyCategoryAggregate,
 )
 from tallyport.models.records import TradeRecord
 
@@ -51,10 +54,19 @@ DAY_ROLLUPS = (
     Rollup(CategoryAgeBandAggregate, AgeBandAggregate),
     Rollup(AgeBandAggregate, DailyAggregate),
 )
-MONTH_ROLLUP = Rollup(
-    DailyAggregate,
-    MonthlyAggregate,
-    {"local_date": cast(func.date_trunc("month", cast(DailyAggregate.local_date, DateTime)), Date)},
+MONTH_ROLLUPS = (
+    Rollup(
+        CategoryAgeBandAggregate,
+        MonthlyCategoryAgeBandAggregate,
+        {
+            "local_date": func.date_trunc(
+                "month", cast(CategoryAgeBandAggregate.local_date, DateTime)
+            )
+        },
+    ),
+    Rollup(MonthlyCategoryAgeBandAggregate, MonthlyCategoryAggregate),
+    Rollup(MonthlyCategoryAgeBandAggregate, MonthlyAgeBandAggregate),
+    Rollup(MonthlyAgeBandAggregate, MonthlyAggregate),
 )
 
 
@@ -64,7 +76,8 @@ def refresh_aggregates(session: Session, *, zone_id: UUID, dates: Collection[dat
         _run_rollup(session, rollup=rollup, zone_id=zone_id, dates=dates)
     months = {Period.from_date(PeriodType.MONTH, day) for day in dates}
     month_dates = [day for month in months for day in month.date_range.list_dates()]
-    _run_rollup(session, rollup=MONTH_ROLLUP, zone_id=zone_id, dates=month_dates)
+    for rollup in MONTH_ROLLUPS:
+        _run_rollup(session, rollup=rollup, zone_id=zone_id, dates=month_dates)
 
 
 def _run_rollup(

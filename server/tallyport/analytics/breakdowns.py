@@ -1,56 +1,76 @@
 """Reads the totals of trade records by category and by age band, largest first."""
 
+from collections import defaultdict
 from decimal import Decimal
-from typing import TypeVar
+from typing import NamedTuple
 
-from sqlalchemy.orm import Mapped
 from sqlmodel import Session, col, select
 
 from tallyport.analytics.periods import DateRange
-from tallyport.analytics.selection import Selection, match_date_range
+from tallyport.analytics.selection import Selection
+from tallyport.analytics.series import split_by_month
 from tallyport.enums import AgeBand
 from tallyport.models.aggregates import (
     AgeBandAggregate,
     Aggregate,
     CategoryAgeBandAggregate,
     CategoryAggregate,
+    MonthlyAgeBandAggregate,
+    MonthlyCategoryAgeBandAggregate,
+    MonthlyCategoryAggregate,
 )
 
-KeyT = TypeVar("KeyT")
+
+class _Breakdown(NamedTuple):
+    column_name: str
+    daily_table: type[Aggregate]
+    monthly_table: type[Aggregate]
+
+
+BY_CATEGORY = _Breakdown("category", CategoryAggregate, MonthlyCategoryAggregate)
+BY_AGE_BAND = _Breakdown("buyer_age_band", AgeBandAggregate, MonthlyAgeBandAggregate)
+BY_AGE_BAND_OF_CATEGORY = _Breakdown(
+    "buyer_age_band", CategoryAgeBandAggregate, MonthlyCategoryAgeBandAggregate
+)
 
 
 def read_category_totals(
     session: Session, *, selection: Selection, date_range: DateRange
 ) -> dict[str, Decimal]:
-    table = CategoryAggregate
-    return _read_grouped_totals(
-        session, selection=selection, date_range=date_range, table=table, key=col(table.category)
+    return _read_breakdown(
+        session, breakdown=BY_CATEGORY, selection=selection, date_range=date_range
     )
 
 
 def read_age_band_totals(
     session: Session, *, selection: Selection, date_range: DateRange
 ) -> dict[AgeBand, Decimal]:
-    table = AgeBandAggregate if selection.category is None else CategoryAgeBandAggregate
-    key = col(table.buyer_age_band)
-    return _read_grouped_totals(
-        session, selection=selection, date_range=date_range, table=table, key=key
+    breakdown = BY_AGE_BAND if selection.category is None else BY_AGE_BAND_OF_CATEGORY
+    totals = _read_breakdown(
+        session, breakdown=breakdown, selection=selection, date_range=date_range
     )
+    return {AgeBand(key): value for key, value in totals.items()}
 
 
-def _read_grouped_totals(
-    session: Session,
-    *,
-    selection: Selection,
-    date_range: DateRange,
-    table: type[Aggregate],
-    key: Mapped[KeyT],
-) -> dict[KeyT, Decimal]:
-    total = selection.sum_metric(table)
-    statement = (
-        select(key, total)
-        .where(selection.match_aggregates(table), match_date_range(table, date_range))
-        .group_by(key)
-        .order_by(total.desc(), key)
-    )
-    return dict(session.exec(statement).all())
+def _read_breakdown(
+    session: Session, *, breakdown: _Breakdown, selection: Selection, date_range: DateRange
+) -> dict[str, Decimal]:
+    """Sum the whole months of `date_range` from the monthly table, and the rest from the daily."""
+    parts = split_by_month(date_range)
+    months = [part.month for part in parts if part.is_whole_month]
+    days = [
+        day for part in parts if not part.is_whole_month for day in part.date_range.list_dates()
+    ]
+    totals: dict[str, Decimal] = defaultdict(Decimal)
+    for table, dates in ((breakdown.monthly_table, months), (breakdown.daily_table, days)):
+        if not dates:
+            continue
+        key_column = getattr(table, breakdown.column_name)
+        statement = (
+            select(key_column, selection.sum_metric(table))
+            .where(selection.match_aggregates(table), col(table.local_date).in_(dates))
+            .group_by(key_column)
+        )
+        for key, value in session.exec(statement):
+            totals[key] += value
+    return dict(sorted(totals.items(), key=lambda item: (-item[1], item[0])))

@@ -52,7 +52,8 @@ def read_period_figures(
     session: Session, *, selection: Selection, periods: Sequence[Period], today: date
 ) -> list[PeriodFigures]:
     """Return the figures of each of `periods`, in the same order."""
-    data_range = get_data_range(session, selection=selection)
+    have_all_ended = all(period.has_ended(today) for period in periods)
+    data_range = None if have_all_ended else get_data_range(session, selection=selection)
     newest_data_date = data_range.end_date if data_range else MIN_DATE
     period_ranges = [_get_period_ranges(period, today, newest_data_date) for period in periods]
     totals = read_totals(

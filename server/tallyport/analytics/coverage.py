@@ -1,8 +1,8 @@
-"""Which dates have data. The direction and category of a selection do not narrow them."""
+"""Which dates of a scope have data."""
 
 from datetime import date
 
-from sqlmodel import Session, col, func, select
+from sqlmodel import Session, col, exists, func, select
 
 from tallyport.analytics.periods import DateRange, Period, PeriodType
 from tallyport.analytics.selection import Selection, match_date_range
@@ -11,7 +11,10 @@ from tallyport.models.records import MonthlyRecord
 
 
 def get_data_range(session: Session, *, selection: Selection) -> DateRange | None:
-    """Return the first and last dates with data. A monthly record covers its whole month."""
+    """Return the first and last dates with data in any direction and category.
+
+    A monthly record covers its whole month.
+    """
     first_date, last_date = session.exec(
         select(func.min(DailyAggregate.local_date), func.max(DailyAggregate.local_date)).where(
             selection.match_sources(DailyAggregate)
@@ -32,7 +35,7 @@ def get_data_range(session: Session, *, selection: Selection) -> DateRange | Non
 def list_record_dates(
     session: Session, *, selection: Selection, date_range: DateRange
 ) -> list[date]:
-    """Return the dates in `date_range` that have trade records, oldest first."""
+    """Return the dates in `date_range` with trade records in any direction and category, sorted."""
     statement = (
         select(col(DailyAggregate.local_date))
         .where(selection.match_sources(DailyAggregate))
@@ -49,4 +52,11 @@ def get_latest_record_date(session: Session, *, selection: Selection, today: dat
         select(func.max(DailyAggregate.local_date)).where(
             selection.match_sources(DailyAggregate), DailyAggregate.local_date <= today
         )
+    ).one()
+
+
+def has_monthly_records(session: Session, *, selection: Selection, date_range: DateRange) -> bool:
+    """Return whether a monthly record of the selected direction overlaps `date_range`."""
+    return session.exec(
+        select(exists().where(selection.match_overlapping_monthly_records(date_range)))
     ).one()

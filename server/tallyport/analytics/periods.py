@@ -34,6 +34,12 @@ class DateRange(NamedTuple):
     def day_count(self) -> int:
         return (self.end_date - self.start_date).days + 1
 
+    def intersect(self, other: "DateRange") -> "DateRange | None":
+        overlap = DateRange(
+            max(self.start_date, other.start_date), min(self.end_date, other.end_date)
+        )
+        return overlap if overlap.start_date <= overlap.end_date else None
+
     def list_dates(self) -> list[date]:
         return [self.start_date + ONE_DAY * offset for offset in range(self.day_count)]
 

@@ -4,11 +4,12 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from sqlalchemy import ColumnElement, Numeric, and_, func
+from sqlalchemy.orm import class_mapper
 from sqlmodel import col
 
 from tallyport.analytics.periods import DateRange
 from tallyport.enums import Direction, Metric, Scope, Source
-from tallyport.models.aggregates import Aggregate, CategoryAgeBandAggregate, CategoryAggregate
+from tallyport.models.aggregates import Aggregate
 from tallyport.models.records import MonthlyRecord
 from tallyport.models.zones import Zone
 
@@ -51,13 +52,21 @@ class Selection:
         if self.direction is not None:
             condition &= col(table.direction) == self.direction
         if self.category is not None:
-            assert issubclass(table, CategoryAggregate | CategoryAgeBandAggregate)
-            condition &= col(table.category) == self.category
+            condition &= class_mapper(table).columns.category == self.category
         return condition
 
     def match_monthly_records(self) -> ColumnElement[bool]:
         return and_(
             col(MonthlyRecord.zone_id) == self.zone.id, col(MonthlyRecord.scope) == self.scope
+        )
+
+    def match_overlapping_monthly_records(self, date_range: DateRange) -> ColumnElement[bool]:
+        """Match the monthly records of the selected direction that overlap `date_range`."""
+        first_month = date_range.start_date.replace(day=1)
+        return and_(
+            self.match_monthly_records(),
+            col(MonthlyRecord.direction).in_(self.directions),
+            col(MonthlyRecord.month).between(first_month, date_range.end_date),
         )
 
     def sum_metric(

@@ -38,6 +38,11 @@ class Total(NamedTuple):
     splits_monthly_total: bool = False
     """The range covers only some days of a monthly record's month."""
 
+    @classmethod
+    def from_directions(cls, import_value: Decimal | None, export_value: Decimal | None) -> "Total":
+        """Return the total of trade records alone."""
+        return cls(import_value, export_value, sum_values((import_value, export_value)))
+
     @property
     def has_data(self) -> bool:
         return self.value is not None or self.has_monthly_total
@@ -84,12 +89,9 @@ def sum_subtotals(subtotals: list[Subtotal]) -> Subtotal:
 
 
 def split_by_month(date_range: DateRange) -> list[MonthPart]:
-    parts = []
-    for month in list_periods(PeriodType.MONTH, date_range):
-        month_range = month.date_range
-        overlap = DateRange(
-            max(month_range.start_date, date_range.start_date),
-            min(month_range.end_date, date_range.end_date),
-        )
-        parts.append(MonthPart(month.start_date, overlap, is_whole_month=overlap == month_range))
-    return parts
+    months = (month.date_range for month in list_periods(PeriodType.MONTH, date_range))
+    return [
+        MonthPart(month.start_date, overlap, is_whole_month=overlap == month)
+        for month in months
+        if (overlap := month.intersect(date_range))
+    ]

@@ -6,7 +6,6 @@ from decimal import Decimal
 
 from sqlmodel import Session, col, or_, select
 
-from tallyport.analytics.arithmetic import sum_values
 from tallyport.analytics.periods import DateRange
 from tallyport.analytics.selection import Selection, match_date_range
 from tallyport.analytics.series import Series, Total, split_by_month, sum_subtotals
@@ -46,8 +45,9 @@ def _read_totals_by_day(
     totals = {}
     for date_range in ranges:
         dates = date_range.list_dates()
-        values = import_series.sum_days(dates), export_series.sum_days(dates)
-        totals[date_range] = Total(*values, sum_values(values))
+        totals[date_range] = Total.from_directions(
+            import_series.sum_days(dates), export_series.sum_days(dates)
+        )
     return totals
 
 
@@ -101,12 +101,9 @@ def _read_monthly_records(
     session: Session, *, selection: Selection, date_range: DateRange
 ) -> ValuesByDirection:
     metric_column = getattr(MonthlyRecord, selection.metric.column_name)
-    first_month = date_range.start_date.replace(day=1)
     rows = session.exec(
         select(col(MonthlyRecord.direction), col(MonthlyRecord.month), metric_column).where(
-            selection.match_monthly_records(),
-            col(MonthlyRecord.direction).in_(selection.directions),
-            col(MonthlyRecord.month).between(first_month, date_range.end_date),
+            selection.match_overlapping_monthly_records(date_range)
         )
     )
     values: ValuesByDirection = {direction: {} for direction in Direction}

@@ -15,7 +15,10 @@ UNKNOWN_HOUR = -1
 
 
 class Aggregate(SQLModel):
-    """The columns of every aggregate. As in `TradeRecord`, `zone_id` has no foreign key."""
+    """The columns of every aggregate. As in `TradeRecord`, `zone_id` has no foreign key.
+
+    In the monthly tables, `local_date` is the first day of the month.
+    """
 
     zone_id: UUID = Field(primary_key=True)
     local_date: date = Field(primary_key=True)
@@ -31,12 +34,6 @@ class DailyAggregate(Aggregate, table=True):
     __tablename__ = "daily_aggregates"
 
     updated_at: datetime = Field(sa_column_kwargs={"server_default": func.now()})
-
-
-class MonthlyAggregate(Aggregate, table=True):
-    """`local_date` is the first day of the month."""
-
-    __tablename__ = "monthly_aggregates"
 
 
 class HourlyAggregate(Aggregate, table=True):
@@ -65,6 +62,29 @@ class CategoryAgeBandAggregate(Aggregate, table=True):
     __table_args__ = (
         Index("ix_category_age_band_aggregates_category", "zone_id", "category", "local_date"),
     )
+
+    category: str = Field(primary_key=True)
+    buyer_age_band: AgeBand = Field(sa_type=create_enum_type(AgeBand), primary_key=True)
+
+
+class MonthlyAggregate(Aggregate, table=True):
+    __tablename__ = "monthly_aggregates"
+
+
+class MonthlyCategoryAggregate(Aggregate, table=True):
+    __tablename__ = "monthly_category_aggregates"
+
+    category: str = Field(primary_key=True)
+
+
+class MonthlyAgeBandAggregate(Aggregate, table=True):
+    __tablename__ = "monthly_age_band_aggregates"
+
+    buyer_age_band: AgeBand = Field(sa_type=create_enum_type(AgeBand), primary_key=True)
+
+
+class MonthlyCategoryAgeBandAggregate(Aggregate, table=True):
+    __tablename__ = "monthly_category_age_band_aggregates"
 
     category: str = Field(primary_key=True)
     buyer_age_band: AgeBand = Field(sa_type=create_enum_type(AgeBand), primary_key=True)

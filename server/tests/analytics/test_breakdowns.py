@@ -39,3 +39,12 @@ def test_age_bands_of_one_category(session, zone):
     totals = read_age_band_totals(session, selection=selection, date_range=MARCH)
 
     assert totals == {"<18": 20, "55+": 1}
+
+
+def test_range_combines_whole_months_and_single_days(session, zone):
+    add_trade_record(session, zone, "2026-04-02", category="Tea")
+    date_range = parse_range("2026-02-15", "2026-04-01")
+
+    totals = read_category_totals(session, selection=Selection(zone), date_range=date_range)
+
+    assert totals == {"Toys": 300, "Tea": 121}
