@@ -308,6 +308,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_rate_limit_events_key"), "rate_limit_events", ["key"], unique=False)
     op.create_table(
+        "rejected_rows",
+        sa.Column("batch_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("row_json", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.PrimaryKeyConstraint("batch_id", "position"),
+    )
+    op.create_table(
         "trade_records",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("zone_id", sa.Uuid(), nullable=False),
@@ -351,7 +358,17 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_trade_records_batch_id"), "trade_records", ["batch_id"], unique=False)
     op.create_index(
-        "ix_trade_records_zone_date", "trade_records", ["zone_id", "local_date"], unique=False
+        "ix_trade_records_record_id",
+        "trade_records",
+        ["record_id", "zone_id", "source"],
+        unique=True,
+        postgresql_where=sa.text("record_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_trade_records_zone_time",
+        "trade_records",
+        ["zone_id", "local_date", "occurred_at"],
+        unique=False,
     )
     op.create_table(
         "users",
@@ -378,6 +395,17 @@ def upgrade() -> None:
         ),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "categories",
+        sa.Column("zone_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["zone_id"],
+            ["zones.id"],
+        ),
+        sa.PrimaryKeyConstraint("zone_id", "key"),
     )
     op.create_table(
         "forecast_runs",
@@ -437,47 +465,29 @@ def upgrade() -> None:
         postgresql_where=sa.text("state IN ('queued', 'running')"),
     )
     op.create_table(
-        "import_batches",
+        "ingest_keys",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("zone_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column(
-            "type",
-            sa.Enum(
-                "trade",
-                "categorySales",
-                "macro",
-                "externalSeries",
-                name="importtype",
-                native_enum=False,
-                length=32,
-            ),
+            "source",
+            sa.Enum("customs", "warehouse", "mall", name="source", native_enum=False, length=32),
             nullable=False,
         ),
-        sa.Column(
-            "status",
-            sa.Enum(
-                "previewed",
-                "committed",
-                "deleted",
-                name="batchstatus",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("file_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("rows_ok", sa.Integer(), nullable=False),
-        sa.Column("rows_rejected", sa.Integer(), nullable=False),
+        sa.Column("key_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("key_prefix", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("created_by", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.Column("committed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("last_used_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("revoked_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.ForeignKeyConstraint(
             ["zone_id"],
             ["zones.id"],
         ),
         sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("key_hash"),
     )
-    op.create_index(op.f("ix_import_batches_zone_id"), "import_batches", ["zone_id"], unique=False)
+    op.create_index(op.f("ix_ingest_keys_zone_id"), "ingest_keys", ["zone_id"], unique=False)
     op.create_table(
         "login_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -540,42 +550,6 @@ def upgrade() -> None:
             ["zones.id"],
         ),
         sa.PrimaryKeyConstraint("zone_id", "period_key"),
-    )
-    op.create_table(
-        "external_series",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("zone_id", sa.Uuid(), nullable=True),
-        sa.Column("batch_id", sa.Uuid(), nullable=True),
-        sa.Column("revision", sa.Integer(), nullable=False),
-        sa.Column("series_code", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum(
-                "imported", "economic", "calendar", name="serieskind", native_enum=False, length=32
-            ),
-            nullable=False,
-        ),
-        sa.Column("label", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("chinese_label", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("provider", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("chinese_provider", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("licence", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("last_synced_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["batch_id"],
-            ["import_batches.id"],
-        ),
-        sa.ForeignKeyConstraint(
-            ["zone_id"],
-            ["zones.id"],
-        ),
-        sa.PrimaryKeyConstraint("id"),
-    )
-    op.create_index(
-        op.f("ix_external_series_batch_id"), "external_series", ["batch_id"], unique=False
-    )
-    op.create_index(
-        op.f("ix_external_series_zone_id"), "external_series", ["zone_id"], unique=False
     )
     op.create_table(
         "forecast_points",
@@ -652,6 +626,121 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("run_id", "series_code"),
     )
     op.create_table(
+        "import_batches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("zone_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "trade",
+                "categorySales",
+                "macro",
+                "externalSeries",
+                name="importtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "previewed",
+                "committed",
+                "deleted",
+                name="batchstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("file_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("rows_ok", sa.Integer(), nullable=False),
+        sa.Column("rows_rejected", sa.Integer(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=True),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("created_by", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("committed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("ingest_key_id", sa.Uuid(), nullable=True),
+        sa.Column("ingest_date", sa.Date(), nullable=True),
+        sa.Column("notation_json", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ingest_key_id"],
+            ["ingest_keys.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["zone_id"],
+            ["zones.id"],
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_import_batches_zone_id"), "import_batches", ["zone_id"], unique=False)
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("zone_id", sa.Uuid(), nullable=False),
+        sa.Column("period_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "zh", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("content_md", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("summary", sa.JSON(), nullable=False),
+        sa.Column("data_checksum", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["members.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["zone_id"],
+            ["zones.id"],
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("zone_id", "period_key", "version"),
+    )
+    op.create_table(
+        "external_series",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("zone_id", sa.Uuid(), nullable=True),
+        sa.Column("batch_id", sa.Uuid(), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("series_code", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "imported", "economic", "calendar", name="serieskind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("label", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("chinese_label", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("provider", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("chinese_provider", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("licence", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("last_synced_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["batch_id"],
+            ["import_batches.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["zone_id"],
+            ["zones.id"],
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_external_series_batch_id"), "external_series", ["batch_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_external_series_zone_id"), "external_series", ["zone_id"], unique=False
+    )
+    op.create_table(
         "monthly_records",
         sa.Column("zone_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -684,53 +773,35 @@ def upgrade() -> None:
         op.f("ix_monthly_records_batch_id"), "monthly_records", ["batch_id"], unique=False
     )
     op.create_table(
-        "reports",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("zone_id", sa.Uuid(), nullable=False),
-        sa.Column("period_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("version", sa.Integer(), nullable=False),
-        sa.Column(
-            "language",
-            sa.Enum("en", "zh", name="language", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column("content_md", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("summary", sa.JSON(), nullable=False),
-        sa.Column("data_checksum", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("author_id", sa.Uuid(), nullable=False),
-        sa.Column("created_by", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["author_id"],
-            ["members.id"],
-        ),
-        sa.ForeignKeyConstraint(
-            ["zone_id"],
-            ["zones.id"],
-        ),
-        sa.PrimaryKeyConstraint("id"),
-        sa.UniqueConstraint("zone_id", "period_key", "version"),
+        "staged_tables",
+        sa.Column("batch_id", sa.Uuid(), nullable=False),
+        sa.Column("table_json", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(["batch_id"], ["import_batches.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("batch_id"),
     )
 
 
 def downgrade() -> None:
-    op.drop_table("reports")
+    op.drop_table("staged_tables")
     op.drop_index(op.f("ix_monthly_records_batch_id"), table_name="monthly_records")
     op.drop_table("monthly_records")
-    op.drop_table("forecast_variables")
-    op.drop_table("forecast_summaries")
-    op.drop_table("forecast_points")
     op.drop_index(op.f("ix_external_series_zone_id"), table_name="external_series")
     op.drop_index(op.f("ix_external_series_batch_id"), table_name="external_series")
     op.drop_table("external_series")
+    op.drop_table("reports")
+    op.drop_index(op.f("ix_import_batches_zone_id"), table_name="import_batches")
+    op.drop_table("import_batches")
+    op.drop_table("forecast_variables")
+    op.drop_table("forecast_summaries")
+    op.drop_table("forecast_points")
     op.drop_table("report_sequences")
     op.drop_index(op.f("ix_members_user_id"), table_name="members")
     op.drop_index(op.f("ix_members_email"), table_name="members")
     op.drop_table("members")
     op.drop_index(op.f("ix_login_sessions_user_id"), table_name="login_sessions")
     op.drop_table("login_sessions")
-    op.drop_index(op.f("ix_import_batches_zone_id"), table_name="import_batches")
-    op.drop_table("import_batches")
+    op.drop_index(op.f("ix_ingest_keys_zone_id"), table_name="ingest_keys")
+    op.drop_table("ingest_keys")
     op.drop_index(
         "uq_forecast_runs_active_zone",
         table_name="forecast_runs",
@@ -738,11 +809,18 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_forecast_runs_zone_id"), table_name="forecast_runs")
     op.drop_table("forecast_runs")
+    op.drop_table("categories")
     op.drop_table("zones")
     op.drop_table("users")
-    op.drop_index("ix_trade_records_zone_date", table_name="trade_records")
+    op.drop_index("ix_trade_records_zone_time", table_name="trade_records")
+    op.drop_index(
+        "ix_trade_records_record_id",
+        table_name="trade_records",
+        postgresql_where=sa.text("record_id IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_trade_records_batch_id"), table_name="trade_records")
     op.drop_table("trade_records")
+    op.drop_table("rejected_rows")
     op.drop_index(op.f("ix_rate_limit_events_key"), table_name="rate_limit_events")
     op.drop_index(op.f("ix_rate_limit_events_expires_at"), table_name="rate_limit_events")
     op.drop_table("rate_limit_events")
