@@ -1,0 +1,43 @@
+"""The background worker. Start it with `python -m tallyport.worker`."""
+
+import asyncio
+import logging
+from concurrent.futures import ThreadPoolExecutor
+from uuid import UUID
+
+from arq.connections import RedisSettings
+from arq.worker import Worker, func
+
+from tallyport.clock import get_system_time
+from tallyport.database import create_database_engine
+from tallyport.external_series.bundled import sync_bundled_series
+from tallyport.forecast.job import execute_forecast_run
+from tallyport.job_queue import FORECAST_JOB_NAME
+from tallyport.settings import WorkerSettings
+
+# Runs are computed one at a time. Accepting more keeps the leases of the waiting ones renewed.
+MAX_ACCEPTED_JOBS = 20
+
+
+def create_worker(settings: WorkerSettings) -> Worker:
+    engine = create_database_engine(settings.database_url)
+    executor = ThreadPoolExecutor(MAX_ACCEPTED_JOBS)
+
+    def run_forecast(run_id: UUID) -> None:
+        sync_bundled_series(engine, now=get_system_time())
+        execute_forecast_run(engine, run_id=run_id, clock=get_system_time)
+
+    async def run_forecast_in_thread(ctx: dict[str, object], run_id: UUID) -> None:
+        await asyncio.wrap_future(executor.submit(run_forecast, run_id))
+
+    return Worker(
+        functions=[func(run_forecast_in_thread, name=FORECAST_JOB_NAME)],
+        redis_settings=RedisSettings.from_dsn(settings.redis_url),
+        max_jobs=MAX_ACCEPTED_JOBS,
+        keep_result=0,
+    )
+
+
+if __name__ == "__main__":
+    logging.basicConfig(level=logging.INFO, format="%(asctime)s %(levelname)s %(message)s")
+    create_worker(WorkerSettings()).run()
