@@ -7,6 +7,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Query, Request
+from fastapi.concurrency import run_in_threadpool
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlmodel import Session, select
 
@@ -16,9 +17,11 @@ from tallyport.enums import MemberStatus, Role
 from tallyport.errors import ForbiddenError, UnauthenticatedError
 from tallyport.job_queue import JobQueue
 from tallyport.mail import MailSender
+from tallyport.models.accounts import User
 from tallyport.models.zones import Member, Zone
+from tallyport.rate_limits import FailedAttemptError
 from tallyport.settings import ApiSettings
-from tallyport.tokens import decode_access_token
+from tallyport.tokens import AccessClaims, decode_access_token
 
 
 @dataclass(frozen=True)
@@ -47,7 +50,11 @@ CurrentTime = Annotated[datetime, Depends(get_current_time)]
 
 async def get_session(request: Request, services: Services) -> AsyncIterator[Session]:
     async with services.database.begin_transaction(use_snapshot=request.method == "GET") as session:
-        yield session
+        try:
+            yield session
+        except FailedAttemptError:
+            await run_in_threadpool(session.commit)
+            raise
 
 
 # Function scope commits before the response is sent, so a failed commit is reported as an error.
@@ -57,16 +64,32 @@ BearerCredentials = Annotated[
 ]
 
 
-async def get_current_user_id(
-    credentials: BearerCredentials, services: Services, now: CurrentTime
-) -> UUID:
+async def get_signing_secret(services: Services) -> str:
+    return services.settings.jwt_secret.get_secret_value()
+
+
+SigningSecret = Annotated[str, Depends(get_signing_secret)]
+
+
+async def get_access_claims(
+    credentials: BearerCredentials, secret: SigningSecret, now: CurrentTime
+) -> AccessClaims:
     if credentials is None:
         raise UnauthenticatedError("The Authorization header has no bearer token")
-    secret = services.settings.jwt_secret.get_secret_value()
     return decode_access_token(credentials.credentials, secret=secret, now=now)
 
 
-CurrentUserId = Annotated[UUID, Depends(get_current_user_id)]
+CurrentClaims = Annotated[AccessClaims, Depends(get_access_claims)]
+
+
+def get_current_user(claims: CurrentClaims, session: DatabaseSession) -> User:
+    user = session.get(User, claims.user_id)
+    if user is None:
+        raise UnauthenticatedError(f"No user has id={claims.user_id}")
+    return user
+
+
+CurrentUser = Annotated[User, Depends(get_current_user)]
 
 
 @dataclass(frozen=True)
@@ -83,7 +106,7 @@ class ZoneAuthorizer:
 
     def __call__(
         self,
-        user_id: CurrentUserId,
+        claims: CurrentClaims,
         zone_id: Annotated[UUID, Query(alias="zoneId")],
         session: DatabaseSession,
     ) -> ZoneAccess:
@@ -91,7 +114,9 @@ class ZoneAuthorizer:
             select(Zone, Member)
             .join(Member)
             .where(
-                Zone.id == zone_id, Member.user_id == user_id, Member.status == MemberStatus.ACTIVE
+                Zone.id == zone_id,
+                Member.user_id == claims.user_id,
+                Member.status == MemberStatus.ACTIVE,
             )
         ).first()
         if row is None:
