@@ -1,0 +1,66 @@
+import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import { ChangeBadge, Row, TableRow, Text, Touchable } from '@/components/common'
+import { DirectionValues } from '@/components/directions/DirectionValues'
+import { useFormatter } from '@/hooks/useFormatter'
+import { colors, spacing, tones } from '@/theme'
+
+import { formatRowMarks } from './tableRows'
+
+export const HistoryRow = memo(function HistoryRow({ row, layout, onDrillDown }) {
+  const { t } = useTranslation()
+  const { formatPeriod } = useFormatter()
+  const { columns, formatValue } = layout
+  const isTotal = row.period === null
+  const hasData = row.value !== null || row.hasMonthlyTotal
+  const hasDirectionLine = layout.hasDirectionLine && (row.importValue ?? row.exportValue) !== null
+  const canDrillDown = Boolean(onDrillDown) && !isTotal && hasData
+  const marks = formatRowMarks(row, t)
+  const cells = {
+    period: isTotal ? t('terms.total') : formatPeriod(row.period),
+    import: formatValue(row.importValue),
+    export: formatValue(row.exportValue),
+    value: formatValue(row.value),
+    periodOnPeriod: <ChangeBadge percent={row.periodOnPeriodPercent} />,
+    yearOnYear: <ChangeBadge percent={row.yearOnYearPercent} />,
+  }
+  if (canDrillDown) {
+    cells.period = (
+      <Text variant="smallStrong" color={colors.primary}>
+        {cells.period}
+      </Text>
+    )
+  }
+
+  return (
+    <Touchable
+      accessible
+      testID={`history-row-${row.period ?? 'total'}`}
+      onPress={canDrillDown ? () => onDrillDown(row.period) : undefined}
+      style={isTotal && styles.total}
+    >
+      <TableRow columns={columns} cells={cells} isStrong={isTotal} />
+      {(hasDirectionLine || marks !== '') && (
+        <Row isSpread style={styles.details}>
+          {hasDirectionLine && <DirectionValues values={row} formatValue={formatValue} />}
+          <Text variant="caption" color={tones.amber.text}>
+            {marks}
+          </Text>
+        </Row>
+      )}
+    </Touchable>
+  )
+})
+
+const styles = StyleSheet.create({
+  total: { backgroundColor: colors.titleStrip },
+  details: {
+    flexWrap: 'wrap',
+    rowGap: 0,
+    marginTop: -6,
+    paddingHorizontal: spacing.md,
+    paddingBottom: 10,
+  },
+})

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { Badge, Dot, Row, Text } from '@/components/common'
+import { useFormatter } from '@/hooks/useFormatter'
+import { colors, tones } from '@/theme'
+
+import { formatHour } from './hourFormat'
+
+function describeComparison({ currentHour }, isToday, t) {
+  if (currentHour === null) return t('live.changeOnPreviousDay')
+  if (currentHour === 0) return t('live.changeAfterFirstHour')
+  const hour = formatHour(currentHour)
+  return t(isToday ? 'live.changeOnYesterdayUntil' : 'live.changeOnPreviousDayUntil', { hour })
+}
+
+export function LiveHeading({ summary, isToday, isStale }) {
+  const { t } = useTranslation()
+  const formatter = useFormatter()
+  const { date, generatedAt, newestRecordAt, hasRecords } = summary
+
+  return (
+    <View>
+      <Row isSpread style={styles.line}>
+        <Text variant="title" role="heading">
+          {isToday
+            ? t('live.today', { date: formatter.formatShortDate(date) })
+            : formatter.formatDate(date)}
+        </Text>
+        <Row gap={5}>
+          {isStale && !hasRecords && <Badge tone="amber" label={t('terms.stale')} />}
+          <Dot color={isStale ? tones.amber.text : colors.success} />
+          <Text variant="caption" isTabular>
+            {t('live.lastUpdated', { time: formatter.formatTimeWithSeconds(generatedAt) })}
+          </Text>
+        </Row>
+      </Row>
+      {hasRecords && (
+        <Row isSpread style={styles.line}>
+          <Text variant="caption">{describeComparison(summary, isToday, t)}</Text>
+          {newestRecordAt && (
+            <Text variant="caption" isTabular>
+              {t('live.newestRecord', { time: formatter.formatTime(newestRecordAt) })}
+            </Text>
+          )}
+        </Row>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  line: { flexWrap: 'wrap', rowGap: 0 },
+})

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { Badge, ChangeBadge, ProgressBar, Row, StatTile, Text } from '@/components/common'
+import { useFormatter } from '@/hooks/useFormatter'
+import { colors, seriesColors, spacing } from '@/theme'
+import { DIRECTIONS } from '@/utils/dimensions'
+
+const MUTED_DIRECTION_COLORS = { import: seriesColors.comparison, export: colors.border }
+
+function DirectionSplitBar({ importSharePercent, isMuted }) {
+  const barColors = isMuted || importSharePercent === null ? MUTED_DIRECTION_COLORS : seriesColors
+  return (
+    <ProgressBar
+      fraction={Number(importSharePercent) / 100}
+      color={barColors.import}
+      style={[styles.splitBar, { backgroundColor: barColors.export }]}
+    />
+  )
+}
+
+export function LiveTile({ tile, isStale, isSelected, onPress }) {
+  const { t } = useTranslation()
+  const { formatMetric, formatCompactNumber } = useFormatter()
+
+  return (
+    <StatTile
+      label={t(`terms.metric.${tile.metric}`)}
+      value={formatMetric(tile.metric, tile.value)}
+      isSelected={isSelected}
+      isMuted={isStale}
+      accessibilityHint={t('live.tileHint')}
+      onPress={onPress}
+    >
+      <Row gap={spacing.xs} style={styles.badges}>
+        <ChangeBadge percent={tile.changePercent} isMuted={isStale} />
+        {isStale && <Badge tone="amber" label={t('terms.stale')} />}
+      </Row>
+      <DirectionSplitBar importSharePercent={tile.importSharePercent} isMuted={isStale} />
+      <View>
+        {DIRECTIONS.map((direction) => (
+          <Row key={direction} isSpread>
+            <Text variant="caption">{t(`terms.direction.${direction}`)}</Text>
+            <Text variant="smallStrong" isTabular color={isStale ? colors.muted : colors.text}>
+              {formatCompactNumber(tile[`${direction}Value`])}
+            </Text>
+          </Row>
+        ))}
+      </View>
+    </StatTile>
+  )
+}
+
+const styles = StyleSheet.create({
+  badges: { flexWrap: 'wrap' },
+  splitBar: { height: 4 },
+})
