@@ -1,0 +1,69 @@
+"""Counts the days that have data in a report's period and in the ranges it is compared with."""
+
+from datetime import date
+from fractions import Fraction
+
+from sqlmodel import Session, col, select
+
+from tallyport.analytics.comparisons import Comparison, PeriodFigures
+from tallyport.analytics.coverage import list_record_dates
+from tallyport.analytics.periods import DateRange, Period, PeriodType
+from tallyport.analytics.selection import Selection
+from tallyport.models.records import MonthlyRecord
+from tallyport.reports.summary_schemas import ComparisonCoverage, RangeCoverage, ReportCoverage
+
+MIN_EVEN_COVERAGE_RATIO = Fraction(4, 5)
+"""Below this ratio of the compared ranges' covered shares, the report opens with a warning."""
+
+
+def read_coverage(
+    session: Session, *, selection: Selection, figures: PeriodFigures
+) -> ReportCoverage:
+    """Return the coverage of the period of `figures`, which must have data."""
+    period = figures.period
+    bounds = DateRange(period.get_year_earlier().start_date, period.end_date)
+    record_dates = set(list_record_dates(session, selection=selection, date_range=bounds))
+    monthly_total_dates = _read_monthly_total_dates(session, selection=selection, bounds=bounds)
+    covered_dates = record_dates | monthly_total_dates
+
+    def count_days(date_range: DateRange) -> RangeCoverage:
+        start_date, end_date = date_range
+        return RangeCoverage(
+            start_date=start_date,
+            end_date=end_date,
+            day_count=date_range.day_count,
+            recorded_day_count=sum(start_date <= day <= end_date for day in record_dates),
+            covered_day_count=sum(start_date <= day <= end_date for day in covered_dates),
+        )
+
+    def compare_ranges(comparison: Comparison | None) -> ComparisonCoverage | None:
+        if comparison is None or None in (comparison.current.value, comparison.earlier.value):
+            return None
+        current = count_days(comparison.current_range)
+        earlier = count_days(comparison.earlier_range)
+        shares = [Fraction(side.covered_day_count, side.day_count) for side in (current, earlier)]
+        is_uneven = min(shares) < max(shares) * MIN_EVEN_COVERAGE_RATIO
+        return ComparisonCoverage(current=current, earlier=earlier, is_uneven=is_uneven)
+
+    comparisons = filter(None, [figures.previous, figures.year_earlier])
+    totals = [figures.total, *(comparison.earlier for comparison in comparisons)]
+    return ReportCoverage(
+        period=count_days(period.date_range),
+        previous=compare_ranges(figures.previous),
+        year_earlier=compare_ranges(figures.year_earlier),
+        data_through_date=max(covered_dates),
+        has_monthly_totals=any(total.has_monthly_total for total in totals),
+    )
+
+
+def _read_monthly_total_dates(
+    session: Session, *, selection: Selection, bounds: DateRange
+) -> set[date]:
+    """Return every date of the months within `bounds` that have a monthly record."""
+    month = col(MonthlyRecord.month)
+    statement = select(month).where(selection.match_monthly_records(), month.between(*bounds))
+    return {
+        day
+        for start_date in session.exec(statement.distinct())
+        for day in Period(PeriodType.MONTH, start_date).date_range.list_dates()
+    }

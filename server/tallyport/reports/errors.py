@@ -1,0 +1,5 @@
+from tallyport.errors import InvalidRequestError
+
+
+class NoDataForPeriodError(InvalidRequestError):
+    code = "no_data_for_period"
