@@ -4,7 +4,7 @@ from datetime import date, datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Index, SmallInteger
+from sqlalchemy import BigInteger, Index, SmallInteger, text
 from sqlmodel import Field, SQLModel
 
 from tallyport.enums import AgeBand, Direction, Scope, Source
@@ -15,7 +15,17 @@ class TradeRecord(SQLModel, table=True):
     """`zone_id` and `batch_id` have no foreign keys: their per-row checks would dominate COPY."""
 
     __tablename__ = "trade_records"
-    __table_args__ = (Index("ix_trade_records_zone_date", "zone_id", "local_date"),)
+    __table_args__ = (
+        Index("ix_trade_records_zone_time", "zone_id", "local_date", "occurred_at"),
+        Index(
+            "ix_trade_records_record_id",
+            "record_id",
+            "zone_id",
+            "source",
+            unique=True,
+            postgresql_where=text("record_id IS NOT NULL"),
+        ),
+    )
 
     id: int | None = Field(default=None, primary_key=True, sa_type=BigInteger)
     zone_id: UUID
@@ -33,6 +43,16 @@ class TradeRecord(SQLModel, table=True):
     goods_value: Decimal
     freight_kg: Decimal
     tax_paid: Decimal
+
+
+class Category(SQLModel, table=True):
+    """The spelling in which a zone stores all category names that normalize to `key`."""
+
+    __tablename__ = "categories"
+
+    zone_id: UUID = Field(foreign_key="zones.id", primary_key=True)
+    key: str = Field(primary_key=True)
+    name: str
 
 
 class MonthlyRecord(SQLModel, table=True):

@@ -1,0 +1,124 @@
+"""Parses year-first dates, times and months."""
+
+import calendar
+import re
+from datetime import UTC, date, datetime
+from typing import NamedTuple
+from zoneinfo import ZoneInfo
+
+from tallyport.imports.parsing.rejections import Cause, InvalidCellError
+from tallyport.imports.parsing.text import normalize_cell
+
+# The lower bound excludes 1900-01-01 and 1970-01-01, which systems write for a missing date.
+TIMESTAMP_YEARS = range(1980, 2100)
+MONTH_YEARS = range(1900, 2100)
+
+ISO_TIMESTAMP_PATTERN = re.compile(r"\d{4}-\d\d-\d\d[T ]\d\d:\d\d:\d\d(Z|[+-]\d\d:[0-5]\d)?")
+COMPACT_TIMESTAMP_PATTERN = re.compile(r"(\d{4})(\d\d)(\d\d)(?:[t ]?(\d\d)(\d\d)(\d\d)?)?(?!\d)")
+TIMESTAMP_PATTERN = re.compile(
+    r"(?P<year>\d{4}) ?[-/.年] ?(?P<month>\d\d?) ?[-/.月] ?(?P<day>\d\d?)(?!\d)( ?[日号])?"
+    r"([t ]?(?P<chinese_meridiem>[上下]午)? ?(?P<hour>\d\d?)[:时点](?P<minute>\d\d?)"
+    r"([:分](?P<second>\d\d?)(?P<fraction>[.,]\d{1,9})?)?[分秒]?"
+    r" ?(?P<meridiem>[ap]m)? ?(?P<utc>z|utc|gmt)?(?P<offset>[+-]\d\d(:?[0-5]\d)?)?)?",
+    re.ASCII,
+)
+YEAR_LAST_PATTERN = re.compile(r"(\d\d?|[a-z]{3,9})[-/. ]((\d\d?|[a-z]{3,9})[-/., ]+)?\d{2,4}\b")
+# 2026.1 is excluded: a spreadsheet also saves October, 2026.10, that way.
+MONTH_PATTERN = re.compile(
+    r"(\d{4})(?!\.1$)(?: ?[-/.年m] ?|(?=\d\d$))(\d\d?)(?: ?月份?)?", re.ASCII
+)
+YEAR_LAST_DATE_PATTERN = re.compile(r"0?(\d\d?)[-/.]0?(\d\d?)[-/.](\d{4})")
+
+
+class Timestamp(NamedTuple):
+    instant: datetime
+    """In UTC. A date without a time is the start of its zone-local day."""
+    local_date: date
+    local_hour: int | None
+    """None for a date without a time."""
+
+
+def parse_timestamp(cell: str, time_zone: ZoneInfo) -> Timestamp:
+    """Parse a date with an optional time, which is in `time_zone` unless it has an offset.
+
+    A time that occurs twice as daylight saving time ends is read as its first occurrence. Both
+    have the same date and hour, so no figure depends on the choice.
+    """
+    iso_text = cell if ISO_TIMESTAMP_PATTERN.fullmatch(cell) else _convert_to_iso(cell)
+    written_time = _parse_iso_text(iso_text, TIMESTAMP_YEARS)
+    if written_time.tzinfo:
+        local_time = written_time.astimezone(time_zone)
+        return Timestamp(written_time.astimezone(UTC), local_time.date(), local_time.hour)
+
+    local_date = written_time.date()
+    instant = datetime.combine(local_date, written_time.time(), time_zone).astimezone(UTC)
+    if ":" not in iso_text:
+        return Timestamp(instant, local_date, None)
+    if instant.astimezone(time_zone).time() != written_time.time():
+        raise InvalidCellError(Cause.NONEXISTENT_TIME)
+    return Timestamp(instant, local_date, written_time.hour)
+
+
+def parse_month(cell: str) -> date:
+    """Return the first day of a month that is written as such, or as its first or last day."""
+    match = MONTH_PATTERN.fullmatch(normalize_cell(cell))
+    try:
+        iso_text = f"{match[1]}-{match[2]:0>2}-01" if match else _convert_to_iso(cell)
+        day = _parse_iso_text(iso_text, MONTH_YEARS).date()
+    except InvalidCellError as error:
+        if error.cause is Cause.INVALID_DATE:
+            raise InvalidCellError(Cause.INVALID_MONTH) from error
+        raise
+    if day.day not in (1, calendar.monthrange(day.year, day.month)[1]):
+        raise InvalidCellError(Cause.INVALID_MONTH)
+    return day.replace(day=1)
+
+
+def rewrite_first_days(cells: list[str]) -> list[str]:
+    """Rewrite 1/1/1959, 2/1/1959, ... as months, if exactly one of the two fields is always 1."""
+    matches = [match for cell in set(cells) if (match := YEAR_LAST_DATE_PATTERN.fullmatch(cell))]
+    varying_groups = [group for group in (1, 2) if any(match[group] != "1" for match in matches)]
+    if len(varying_groups) != 1:
+        return cells
+    months = {match[0]: f"{match[3]}-{match[varying_groups[0]]:0>2}" for match in matches}
+    return [months.get(cell, cell) for cell in cells]
+
+
+def _parse_iso_text(iso_text: str, years: range) -> datetime:
+    try:
+        written_time = datetime.fromisoformat(iso_text)
+    except ValueError as error:
+        raise InvalidCellError(Cause.INVALID_DATE) from error
+    if written_time.year not in years:
+        raise InvalidCellError(Cause.YEAR_OUT_OF_RANGE)
+    return written_time
+
+
+def _convert_to_iso(cell: str) -> str:
+    text = _expand_compact_timestamp(normalize_cell(cell))
+    match = TIMESTAMP_PATTERN.fullmatch(text)
+    if match is None:
+        is_year_last = YEAR_LAST_PATTERN.match(text)
+        raise InvalidCellError(Cause.YEAR_NOT_FIRST if is_year_last else Cause.INVALID_DATE)
+    iso_date = f"{match['year']}-{match['month']:0>2}-{match['day']:0>2}"
+    if match["hour"] is None:
+        return iso_date
+    hour = _convert_hour(int(match["hour"]), match["meridiem"] or match["chinese_meridiem"])
+    seconds = f"{match['second'] or 0:0>2}{match['fraction'] or ''}"
+    offset = match["offset"] or ("Z" if match["utc"] else "")
+    return f"{iso_date}T{hour:02}:{match['minute']:0>2}:{seconds}{offset}"
+
+
+def _expand_compact_timestamp(text: str) -> str:
+    match = COMPACT_TIMESTAMP_PATTERN.match(text)
+    if match is None:
+        return text
+    year, month, day, hour, minute, second = match.groups()
+    time = f" {hour}:{minute}:{second or 0}" if hour else ""
+    return f"{year}-{month}-{day}{time}{text[match.end() :]}"
+
+
+def _convert_hour(hour: int, meridiem: str | None) -> int:
+    if meridiem in ("pm", "下午") and hour < 12:
+        return hour + 12
+    return 0 if meridiem in ("am", "上午") and hour == 12 else hour

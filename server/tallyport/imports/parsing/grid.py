@@ -1,0 +1,98 @@
+"""Splits text into rows and cells, numbered as a spreadsheet shows them."""
+
+import csv
+import io
+import re
+from contextlib import suppress
+from itertools import islice
+
+import pandas as pd
+
+from tallyport.imports.errors import MalformedCsvError, TooManyCellsError, TooManyRowsError
+
+MAX_ROW_COUNT = 50_000
+MAX_COLUMN_COUNT = 2_000
+MAX_CELL_COUNT = 5_000_000
+MAX_CELL_LENGTH = 500
+"""Cells are truncated to this length, which is beyond the limit of every column."""
+HEAD_ROW_COUNT = 50
+"""The header is searched for in this many rows."""
+# Some exports write a blank line after every row.
+MAX_LINE_COUNT = 2 * (MAX_ROW_COUNT + HEAD_ROW_COUNT)
+
+SEPARATORS = ("\t", ";", ",")
+SEPARATOR_LINE_PATTERN = re.compile(r'"?sep=([\t;,])"?[\t;, ]*\n', re.IGNORECASE)
+
+
+def split_separator_line(text: str) -> tuple[str, tuple[str, ...]]:
+    """Return `text` without the `sep=;` line that Excel hides, and its possible separators."""
+    if match := SEPARATOR_LINE_PATTERN.match(text):
+        return text[match.end() :], (match[1],)
+    return text, SEPARATORS
+
+
+def read_head_rows(text: str, separator: str) -> list[list[str]]:
+    """Return the first rows, as far as they can be read with `separator`."""
+    rows = []
+    lines = (match[0] for match in re.finditer(r".*\n?", text))
+    reader = csv.reader(lines, delimiter=separator, skipinitialspace=True)
+    with suppress(csv.Error):
+        for row in islice(reader, HEAD_ROW_COUNT):
+            rows.append(_trim_cells(row[:MAX_COLUMN_COUNT]))
+    return rows
+
+
+def read_grid(text: str, separator: str) -> pd.DataFrame:
+    """Return every cell as trimmed text. The index is the line number, from 1."""
+    text = text.rstrip(f"{separator} \n")
+    grid = pd.read_csv(
+        io.StringIO(text),
+        sep=separator,
+        header=None,
+        names=range(_count_columns(text, separator)),
+        dtype=object,
+        na_filter=False,
+        skip_blank_lines=False,
+        skipinitialspace=True,
+    )
+    cells = {name: _trim_cells(column.tolist()) for name, column in grid.items()}
+    return pd.DataFrame(cells, index=grid.index + 1, dtype=object)
+
+
+def flag_extra_cells(rows: pd.DataFrame, header_row: list[str]) -> "pd.Series[bool]":
+    """Return, for each of `rows`, whether it has text to the right of the last header."""
+    header_length = max(position for position, cell in enumerate(header_row) if cell) + 1
+    return (rows.iloc[:, header_length:] != "").any(axis="columns")
+
+
+def check_row_count(row_count: int, limit: int = MAX_ROW_COUNT) -> None:
+    if row_count > limit:
+        raise TooManyRowsError(
+            f"The file has more than {MAX_ROW_COUNT} rows", {"maxRowCount": MAX_ROW_COUNT}
+        )
+
+
+def _trim_cells(cells: list[str]) -> list[str]:
+    return [cell.strip()[:MAX_CELL_LENGTH] for cell in cells]
+
+
+def _count_columns(text: str, separator: str) -> int:
+    """Return the length of the longest row, checking the limits before pandas allocates cells.
+
+    Quoting is checked here too: pandas would merge the rows between two stray quotation marks.
+    """
+    line_count = column_count = 0
+    reader = csv.reader(io.StringIO(text), delimiter=separator, skipinitialspace=True, strict=True)
+    try:
+        for row in islice(reader, MAX_LINE_COUNT + 1):
+            line_count += 1
+            column_count = max(column_count, len(row))
+    except csv.Error as error:
+        line = line_count + 1
+        raise MalformedCsvError(f"Invalid CSV at line={line}: {error}", {"line": line}) from error
+    check_row_count(line_count, MAX_LINE_COUNT)
+    if column_count > MAX_COLUMN_COUNT or line_count * column_count > MAX_CELL_COUNT:
+        raise TooManyCellsError(
+            f"The file has more than {MAX_COLUMN_COUNT} columns or {MAX_CELL_COUNT} cells"
+        )
+    return column_count

@@ -1,0 +1,28 @@
+"""Stores the rows of an external series file as points."""
+
+from sqlmodel import Session
+
+from tallyport.external_series.storage import PointRow, delete_batch_points, store_batch_points
+from tallyport.imports.parsing.columns import Column
+from tallyport.imports.parsing.duplicates import reject_repeated_months
+from tallyport.imports.parsing.values import ParsedTable
+from tallyport.models.imports import ImportBatch
+
+
+def reject_duplicates(session: Session, *, batch: ImportBatch, parsed: ParsedTable) -> None:
+    """A month that the zone already has is a revision, so only the file itself is checked."""
+    reject_repeated_months(parsed, Column.SERIES_CODE, Column.MONTH)
+
+
+def insert_rows(session: Session, *, batch: ImportBatch, parsed: ParsedTable) -> None:
+    rows = parsed.iterate_valid_rows(
+        Column.SERIES_CODE, Column.MONTH, Column.VALUE, Column.LABEL, Column.PROVIDER
+    )
+    points = (PointRow(*values) for _, *values in rows)
+    store_batch_points(
+        session, zone_id=batch.zone_id, batch_id=batch.id, points=points, now=batch.created_at
+    )
+
+
+def delete_rows(session: Session, *, batch: ImportBatch) -> None:
+    delete_batch_points(session, batch_id=batch.id)
