@@ -541,6 +541,31 @@ def upgrade() -> None:
     op.create_index(op.f("ix_members_email"), "members", ["email"], unique=False)
     op.create_index(op.f("ix_members_user_id"), "members", ["user_id"], unique=False)
     op.create_table(
+        "policies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("zone_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("issuer", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "level",
+            sa.Enum("national", "local", name="policylevel", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("issued_on", sa.Date(), nullable=False),
+        sa.Column("body", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("keywords", postgresql.ARRAY(sa.String()), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_by", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("updated_by", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["zone_id"],
+            ["zones.id"],
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_policies_zone_id"), "policies", ["zone_id"], unique=False)
+    op.create_table(
         "report_sequences",
         sa.Column("zone_id", sa.Uuid(), nullable=False),
         sa.Column("period_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -677,6 +702,28 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_import_batches_zone_id"), "import_batches", ["zone_id"], unique=False)
     op.create_table(
+        "policy_search_entries",
+        sa.Column("policy_id", sa.Uuid(), nullable=False),
+        sa.Column("zone_id", sa.Uuid(), nullable=False),
+        sa.Column("plain_body", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("normalized_title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("normalized_text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("ngrams", postgresql.ARRAY(sa.BigInteger()), nullable=False),
+        sa.ForeignKeyConstraint(["policy_id"], ["policies.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["zone_id"],
+            ["zones.id"],
+        ),
+        sa.PrimaryKeyConstraint("policy_id"),
+    )
+    op.create_index(
+        "ix_policy_search_entries_ngrams",
+        "policy_search_entries",
+        ["ngrams"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("zone_id", sa.Uuid(), nullable=False),
@@ -789,12 +836,20 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_external_series_batch_id"), table_name="external_series")
     op.drop_table("external_series")
     op.drop_table("reports")
+    op.drop_index(
+        "ix_policy_search_entries_ngrams",
+        table_name="policy_search_entries",
+        postgresql_using="gin",
+    )
+    op.drop_table("policy_search_entries")
     op.drop_index(op.f("ix_import_batches_zone_id"), table_name="import_batches")
     op.drop_table("import_batches")
     op.drop_table("forecast_variables")
     op.drop_table("forecast_summaries")
     op.drop_table("forecast_points")
     op.drop_table("report_sequences")
+    op.drop_index(op.f("ix_policies_zone_id"), table_name="policies")
+    op.drop_table("policies")
     op.drop_index(op.f("ix_members_user_id"), table_name="members")
     op.drop_index(op.f("ix_members_email"), table_name="members")
     op.drop_table("members")
