@@ -33,6 +33,9 @@ class SentMail:
 class FakeMailSender:
     outbox: list[SentMail] = field(default_factory=list)
 
+    def check_connection(self):
+        pass
+
     def send_mail(self, *, recipient, subject, body):
         self.outbox.append(SentMail(recipient, subject, body))
 
