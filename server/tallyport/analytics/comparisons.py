@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from datetime import date
 from decimal import Decimal
+from functools import lru_cache
 from typing import NamedTuple
 
 from sqlmodel import Session
@@ -10,7 +11,7 @@ from sqlmodel import Session
 from tallyport.analytics.arithmetic import compute_change_percent
 from tallyport.analytics.compared_ranges import ComparedRanges, list_compared_ranges
 from tallyport.analytics.coverage import get_data_range
-from tallyport.analytics.periods import MIN_DATE, DateRange, Period
+from tallyport.analytics.periods import CALENDAR_CACHE_SIZE, MIN_DATE, DateRange, Period
 from tallyport.analytics.selection import Selection
 from tallyport.analytics.series import Total
 from tallyport.analytics.totals import read_totals
@@ -42,24 +43,29 @@ class _PeriodRanges(NamedTuple):
     whole: DateRange
     previous: list[ComparedRanges]
     year_earlier: list[ComparedRanges]
-
-    def list_ranges(self) -> list[DateRange]:
-        pairs = self.previous + self.year_earlier
-        return [self.whole, *(date_range for pair in pairs for date_range in pair)]
+    all_ranges: set[DateRange]
 
 
 def read_period_figures(
-    session: Session, *, selection: Selection, periods: Sequence[Period], today: date
+    session: Session,
+    *,
+    selection: Selection,
+    periods: Sequence[Period],
+    today: date,
+    data_range: DateRange | None = None,
 ) -> list[PeriodFigures]:
-    """Return the figures of each of `periods`, in the same order."""
-    have_all_ended = all(period.has_ended(today) for period in periods)
-    data_range = None if have_all_ended else get_data_range(session, selection=selection)
+    """Return the figures of each of `periods`, in the same order.
+
+    A caller that has already read the `data_range` of `selection` passes it to save a query.
+    """
+    if data_range is None and not all(period.has_ended(today) for period in periods):
+        data_range = get_data_range(session, selection=selection)
     newest_data_date = data_range.end_date if data_range else MIN_DATE
     period_ranges = [_get_period_ranges(period, today, newest_data_date) for period in periods]
     totals = read_totals(
         session,
         selection=selection,
-        ranges=[date_range for ranges in period_ranges for date_range in ranges.list_ranges()],
+        ranges=[date_range for ranges in period_ranges for date_range in ranges.all_ranges],
     )
     return [
         PeriodFigures(
@@ -72,6 +78,7 @@ def read_period_figures(
     ]
 
 
+@lru_cache(CALENDAR_CACHE_SIZE)
 def _get_period_ranges(period: Period, today: date, newest_data_date: date) -> _PeriodRanges:
     whole = period.date_range
     previous, year_earlier = (
@@ -80,7 +87,7 @@ def _get_period_ranges(period: Period, today: date, newest_data_date: date) -> _
         )
         for earlier in (period.get_previous(), period.get_year_earlier())
     )
-    return _PeriodRanges(whole, previous, year_earlier)
+    return _PeriodRanges(whole, previous, year_earlier, {whole}.union(*previous, *year_earlier))
 
 
 def _select_comparison(

@@ -9,6 +9,8 @@ from typing import NamedTuple, Self
 MIN_DATE = date(1900, 1, 1)
 MAX_DATE = date(2199, 12, 31)
 ONE_DAY = timedelta(days=1)
+CALENDAR_CACHE_SIZE = 4096
+"""Entries of each memoized calendar function. Recomputing them costs more than the queries."""
 PERIOD_KEY_PATTERN = re.compile(
     r"(?P<year>\d{4})(-Q(?P<quarter>[1-4])|-(?P<month>\d\d)(-(?P<day>\d\d))?)?", re.ASCII
 )
@@ -41,7 +43,8 @@ class DateRange(NamedTuple):
         return overlap if overlap.start_date <= overlap.end_date else None
 
     def list_dates(self) -> list[date]:
-        return [self.start_date + ONE_DAY * offset for offset in range(self.day_count)]
+        ordinals = range(self.start_date.toordinal(), self.end_date.toordinal() + 1)
+        return list(map(date.fromordinal, ordinals))
 
 
 @dataclass(frozen=True, slots=True)

@@ -1,12 +1,13 @@
 """Sums one metric's days, months and monthly records over date ranges."""
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from functools import lru_cache
 from typing import NamedTuple
 
 from tallyport.analytics.arithmetic import sum_values
-from tallyport.analytics.periods import DateRange, PeriodType, list_periods
+from tallyport.analytics.periods import CALENDAR_CACHE_SIZE, DateRange, PeriodType, list_periods
 
 
 class MonthPart(NamedTuple):
@@ -53,13 +54,10 @@ class Series:
     """The values of one metric and direction. A month is keyed by its first day."""
 
     day_values: dict[date, Decimal | None]
-    month_values: dict[date, Decimal | None] = field(default_factory=dict)
-    monthly_record_values: dict[date, Decimal | None] = field(default_factory=dict)
+    month_values: dict[date, Decimal | None]
+    monthly_record_values: dict[date, Decimal | None]
 
-    def sum_days(self, dates: list[date]) -> Decimal | None:
-        return sum_values(map(self.day_values.get, dates))
-
-    def sum_month_parts(self, parts: list[MonthPart]) -> Subtotal:
+    def sum_month_parts(self, parts: tuple[MonthPart, ...]) -> Subtotal:
         return sum_subtotals([self._get_subtotal(part) for part in parts])
 
     def _get_subtotal(self, part: MonthPart) -> Subtotal:
@@ -73,11 +71,19 @@ class Series:
             )
         if part.is_whole_month:
             return Subtotal(self.month_values.get(part.month))
-        return Subtotal(self.sum_days(part.date_range.list_dates()))
+        return Subtotal(sum_days(self.day_values, part.date_range))
+
+
+def sum_days(day_values: dict[date, Decimal | None], date_range: DateRange) -> Decimal | None:
+    if date_range.start_date == date_range.end_date:
+        return day_values.get(date_range.start_date)
+    return sum_values(map(day_values.get, date_range.list_dates()))
 
 
 def sum_subtotals(subtotals: list[Subtotal]) -> Subtotal:
     """Add `subtotals`. One unknown value makes the sum unknown; one without records is skipped."""
+    if len(subtotals) == 1:
+        return subtotals[0]
     values, monthly_flags, blank_flags, split_flags = zip(*subtotals, strict=True)
     is_unknown = any(blank_flags) or any(split_flags)
     return Subtotal(
@@ -88,10 +94,11 @@ def sum_subtotals(subtotals: list[Subtotal]) -> Subtotal:
     )
 
 
-def split_by_month(date_range: DateRange) -> list[MonthPart]:
+@lru_cache(CALENDAR_CACHE_SIZE)
+def split_by_month(date_range: DateRange) -> tuple[MonthPart, ...]:
     months = (month.date_range for month in list_periods(PeriodType.MONTH, date_range))
-    return [
+    return tuple(
         MonthPart(month.start_date, overlap, is_whole_month=overlap == month)
         for month in months
         if (overlap := month.intersect(date_range))
-    ]
+    )

@@ -8,7 +8,7 @@ from sqlmodel import Session, col, or_, select
 
 from tallyport.analytics.periods import DateRange
 from tallyport.analytics.selection import Selection, match_date_range
-from tallyport.analytics.series import Series, Total, split_by_month, sum_subtotals
+from tallyport.analytics.series import Series, Total, split_by_month, sum_days, sum_subtotals
 from tallyport.enums import Direction
 from tallyport.models.aggregates import (
     Aggregate,
@@ -41,14 +41,13 @@ def _read_totals_by_day(
 ) -> dict[DateRange, Total]:
     table = DailyAggregate if selection.category is None else CategoryAggregate
     days = _read_aggregates(session, selection=selection, table=table, ranges=[_get_bounds(ranges)])
-    import_series, export_series = (Series(days[direction]) for direction in Direction)
-    totals = {}
-    for date_range in ranges:
-        dates = date_range.list_dates()
-        totals[date_range] = Total.from_directions(
-            import_series.sum_days(dates), export_series.sum_days(dates)
+    imports, exports = days[Direction.IMPORT], days[Direction.EXPORT]
+    return {
+        date_range: Total.from_directions(
+            sum_days(imports, date_range), sum_days(exports, date_range)
         )
-    return totals
+        for date_range in ranges
+    }
 
 
 def _read_totals_by_month(

@@ -43,9 +43,10 @@ def get_history(
     data_range = get_data_range(session, selection=selection)
     periods = [_trim_to_data(period, data_range), *list_periods(period.type, period.date_range)]
     overall, *buckets = read_period_figures(
-        session, selection=selection, periods=periods, today=today
+        session, selection=selection, periods=periods, today=today, data_range=data_range
     )
-    running_bucket = next((item for item in buckets if not item.period.has_ended(today)), None)
+    running_period = Period.from_date(period.type, today)
+    running_bucket = next((bucket for bucket in buckets if bucket.period == running_period), None)
     return HistoryResponse(
         range=period.date_range,
         points=[_build_point(bucket, metric, today) for bucket in buckets],
