@@ -34,7 +34,7 @@ def parse_range(start_key, end_key=None):
 
 def add_trade_records(session, zone, rows):
     """Add `rows`. An `occurred_at` without an offset is zone time; a date alone has no hour."""
-    batch = _create_batch(session, zone, ImportType.TRADE, len(rows))
+    batch = create_batch(session, zone, ImportType.TRADE, len(rows))
     records = [_build_trade_record(zone, batch, **row) for row in rows]
     session.add_all(records)
     session.flush()
@@ -56,7 +56,7 @@ def add_daily_records(session, zone, start_date, end_date, **columns):
 
 def add_monthly_records(session, zone, first_month, goods_values, **columns):
     """Add one monthly record for each of `goods_values`, in consecutive months."""
-    batch = _create_batch(session, zone, ImportType.MACRO, len(goods_values))
+    batch = create_batch(session, zone, ImportType.MACRO, len(goods_values))
     for offset, goods_value in enumerate(goods_values):
         month = Period.from_key(first_month).shift(offset).start_date
         values = _parse_decimals(MONTHLY_RECORD_DEFAULTS | columns | {"goods_value": goods_value})
@@ -69,7 +69,7 @@ def add_monthly_record(session, zone, month, goods_value=100, **columns):
     return add_monthly_records(session, zone, month, [goods_value], **columns)
 
 
-def _create_batch(session, zone, import_type, row_count):
+def create_batch(session, zone, import_type, row_count):
     batch = ImportBatch(
         zone_id=zone.id,
         type=import_type,
