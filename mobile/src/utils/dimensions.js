@@ -1,6 +1,11 @@
 export const METRICS = ['goodsValue', 'orderCount', 'freightKg', 'taxPaid']
 export const DIRECTIONS = ['import', 'export']
 export const SOURCES = ['customs', 'warehouse', 'mall']
+export const SOURCE_ICONS = {
+  customs: 'shield-check-outline',
+  warehouse: 'warehouse',
+  mall: 'storefront-outline',
+}
 export const SCOPES = ['macro', 'zone', 'newRetail']
 export const PERIOD_TYPES = ['month', 'quarter', 'year']
 

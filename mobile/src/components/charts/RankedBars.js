@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { Button, ChangeBadge, ProgressBar, Row, Text, Touchable } from '@/components/common'
-import { colors, MIN_TOUCH_SIZE, spacing } from '@/theme'
+import { colors, MIN_TOUCH_SIZE, radii, spacing } from '@/theme'
 
 function RankedBar({ item, fraction, color }) {
-  const { label, valueText, detailText, changePercent, onPress } = item
+  const { label, valueText, detailText, changePercent, isSelected, onPress } = item
   const hasChange = changePercent !== undefined
   const detail = detailText ? (
     <Text variant="caption" align="right" isTabular style={styles.detail}>
@@ -15,7 +15,12 @@ function RankedBar({ item, fraction, color }) {
   ) : null
 
   return (
-    <Touchable accessible onPress={onPress} style={styles.item}>
+    <Touchable
+      accessible
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.item, isSelected && styles.selected]}
+    >
       <Row>
         <Text variant="smallStrong" numberOfLines={2} style={styles.label}>
           {label}
@@ -43,7 +48,7 @@ function RankedBar({ item, fraction, color }) {
 
 /**
  * Horizontal bars relative to the largest `value`. Each item is
- * `{key, label, value, valueText, detailText, changePercent, color, onPress}`.
+ * `{key, label, value, valueText, detailText, changePercent, color, isSelected, onPress}`.
  */
 export function RankedBars({ items, color = colors.primary, collapsedCount = Infinity }) {
   const { t } = useTranslation()
@@ -75,7 +80,14 @@ const TRAILING_WIDTH = 62
 
 const styles = StyleSheet.create({
   list: { marginVertical: -spacing.xs },
-  item: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'space-evenly', paddingVertical: 5 },
+  item: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'space-evenly',
+    padding: 6,
+    marginHorizontal: -6,
+    borderRadius: radii.control,
+  },
+  selected: { backgroundColor: colors.page },
   label: { flex: 1, fontWeight: '600' },
   change: { minWidth: TRAILING_WIDTH, alignItems: 'flex-end' },
   detail: { minWidth: TRAILING_WIDTH },

@@ -31,7 +31,7 @@ export function QueryState({ query, isEmpty, empty, skeleton = 'chart', isPollin
         />
       )
     }
-    if (!error) return <Skeleton variant={skeleton} />
+    if (!error) return typeof skeleton === 'string' ? <Skeleton variant={skeleton} /> : skeleton
     return (
       <EmptyState
         icon="alert-circle-outline"

@@ -1,0 +1,1 @@
+export { BigScreen as default } from '@/components/bigScreen/BigScreen'

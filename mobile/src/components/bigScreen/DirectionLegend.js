@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import { Dot, Row } from '@/components/common'
+import { useFormatter } from '@/hooks/useFormatter'
+import { DIRECTIONS } from '@/utils/dimensions'
+
+import { DIRECTION_COLORS, PanelText } from './Panel'
+import { useBigScreenSizes } from './useBigScreenSizes'
+
+/** Names the import and export colours, with the figures of `values` if given. */
+export function DirectionLegend({ values }) {
+  const { t } = useTranslation()
+  const { formatCompactNumber } = useFormatter()
+  const { gap, fontSizes } = useBigScreenSizes()
+
+  return (
+    <Row gap={gap} style={styles.legend}>
+      {DIRECTIONS.map((direction) => (
+        <Row key={direction} gap={gap / 2}>
+          <Dot color={DIRECTION_COLORS[direction]} size={fontSizes.caption * 0.7} />
+          <PanelText>
+            {t(`terms.direction.${direction}`)}
+            {values && ` ${formatCompactNumber(values[`${direction}Value`])}`}
+          </PanelText>
+        </Row>
+      ))}
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  legend: { flexWrap: 'wrap', rowGap: 0 },
+})
