@@ -1,0 +1,56 @@
+import { ScrollView, StyleSheet, Text } from 'react-native'
+import { renderRules } from 'react-native-markdown-display'
+
+import { Highlighted } from './Highlighted'
+import { isHeading } from './markdownBlocks'
+
+const MIN_COLUMN_WIDTH = 90
+
+function renderText(node, children, parents, nodeStyles, inheritedStyle) {
+  return (
+    <Text key={node.key} style={[inheritedStyle, nodeStyles[node.type]]}>
+      <Highlighted text={node.content} />
+    </Text>
+  )
+}
+
+function renderTextGroup(node, children, [parent]) {
+  return (
+    <Text
+      key={node.key}
+      selectable
+      role={isHeading(parent) ? 'heading' : undefined}
+      style={styles.textGroup}
+    >
+      {children}
+    </Text>
+  )
+}
+
+/** The default rule would replace the numbers of a list that is nested in a bullet list. */
+function renderListItem(node, children, [list], nodeStyles, inheritedStyle) {
+  return renderRules.list_item(node, children, [list], nodeStyles, inheritedStyle)
+}
+
+function renderTable(node, children, parents, nodeStyles) {
+  const [headerRow] = node.children[0].children
+  const width = headerRow.children.length * MIN_COLUMN_WIDTH
+  return (
+    <ScrollView key={node.key} horizontal contentContainerStyle={[styles.table, { width }]}>
+      {renderRules.table(node, children, parents, nodeStyles)}
+    </ScrollView>
+  )
+}
+
+export const markdownRules = {
+  text: renderText,
+  code_inline: renderText,
+  textgroup: renderTextGroup,
+  list_item: renderListItem,
+  table: renderTable,
+}
+
+const styles = StyleSheet.create({
+  textGroup: { flexShrink: 1 },
+  table: { minWidth: '100%' },
+})
