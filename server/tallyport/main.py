@@ -10,21 +10,22 @@ from tallyport.analytics.analysis.router import router as analysis_router
 from tallyport.analytics.router import router as analytics_router
 from tallyport.auth.router import router as auth_router
 from tallyport.body_limit import BodyLimitMiddleware
-from tallyport.clock import Clock
+from tallyport.clock import Clock, get_system_time
 from tallyport.database import Database
 from tallyport.dependencies import AppServices
 from tallyport.error_handlers import ErrorResponse, add_error_handlers
+from tallyport.external_series.bundled import sync_bundled_series
 from tallyport.external_series.router import router as external_series_router
 from tallyport.forecast.router import router as forecast_router
 from tallyport.health import router as health_router
 from tallyport.imports.router import router as imports_router
 from tallyport.ingest.router import router as ingest_router
-from tallyport.job_queue import JobQueue
-from tallyport.mail import MailSender
+from tallyport.job_queue import JobQueue, RedisJobQueue
+from tallyport.mail import MailSender, SmtpMailSender
 from tallyport.members.router import router as members_router
 from tallyport.policies.router import router as policies_router
 from tallyport.reports.router import router as reports_router
-from tallyport.settings import ApiSettings
+from tallyport.settings import ApiSettings, ProductionSettings
 from tallyport.zones.router import router as zones_router
 
 ROUTERS = (
@@ -76,4 +77,16 @@ def create_app(
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    return app
+
+
+def create_production_app() -> FastAPI:
+    settings = ProductionSettings()
+    app = create_app(
+        settings=settings,
+        mail_sender=SmtpMailSender(settings.smtp_url, settings.mail_from),
+        job_queue=RedisJobQueue(settings.redis_url),
+        clock=get_system_time,
+    )
+    sync_bundled_series(app.state.services.database.engine, now=get_system_time())
     return app
