@@ -17,7 +17,6 @@ from tallyport.models.aggregates import (
 from tallyport.models.records import MonthlyRecord
 from tallyport.models.zones import Zone
 
-AGGREGATE_TABLES = (DailyAggregate, MonthlyCategoryAggregate, MonthlyAgeBandAggregate)
 # Without these, deleting a batch and importing it again restores the checksum.
 IGNORED_COLUMNS = {"zone_id", "batch_id", "updated_at"}
 
@@ -31,7 +30,7 @@ def read_data_checksums(
     bounds = DateRange(
         min(period.start_date for period in periods), max(period.end_date for period in periods)
     )
-    statement = union_all(*_select_hash_sums(Selection(zone), bounds))
+    statement = union_all(*_select_hashes(Selection(zone), bounds))
     rows = session.connection().execute(statement).all()
     checksums = {}
     for period in periods:
@@ -40,9 +39,13 @@ def read_data_checksums(
     return checksums
 
 
-def _select_hash_sums(selection: Selection, bounds: DateRange) -> list[Select[date, Decimal]]:
-    month = col(MonthlyRecord.month)
+def _select_hashes(selection: Selection, bounds: DateRange) -> list[Select[date, Decimal]]:
+    """Cover what a report shows: goods value by day, monthly records, and monthly breakdowns."""
+    day, month = col(DailyAggregate.local_date), col(MonthlyRecord.month)
     return [
+        select(day, _hash_columns(day, selection.sum_metric(DailyAggregate)))
+        .where(selection.match_sources(DailyAggregate), match_date_range(DailyAggregate, bounds))
+        .group_by(day),
         select(month, _sum_row_hashes(MonthlyRecord))
         .where(selection.match_monthly_records(), month.between(*bounds))
         .group_by(month),
@@ -50,11 +53,15 @@ def _select_hash_sums(selection: Selection, bounds: DateRange) -> list[Select[da
             select(col(table.local_date), _sum_row_hashes(table))
             .where(selection.match_sources(table), match_date_range(table, bounds))
             .group_by(col(table.local_date))
-            for table in AGGREGATE_TABLES
+            for table in (MonthlyCategoryAggregate, MonthlyAgeBandAggregate)
         ),
     ]
 
 
 def _sum_row_hashes(table: type[SQLModel]) -> ColumnElement[Decimal]:
     columns = [getattr(table, name) for name in table.model_fields if name not in IGNORED_COLUMNS]
-    return func.sum(func.hashtextextended(func.row(*columns).cast(Text), 0))
+    return func.sum(_hash_columns(*columns))
+
+
+def _hash_columns(*columns: object) -> ColumnElement[Decimal]:
+    return func.hashtextextended(func.row(*columns).cast(Text), 0)

@@ -1,5 +1,6 @@
 """Counts the days that have data in a report's period and in the ranges it is compared with."""
 
+from bisect import bisect_left, bisect_right
 from datetime import date
 from fractions import Fraction
 
@@ -22,18 +23,17 @@ def read_coverage(
     """Return the coverage of the period of `figures`, which must have data."""
     period = figures.period
     bounds = DateRange(period.get_year_earlier().start_date, period.end_date)
-    record_dates = set(list_record_dates(session, selection=selection, date_range=bounds))
+    record_dates = list_record_dates(session, selection=selection, date_range=bounds)
     monthly_total_dates = _read_monthly_total_dates(session, selection=selection, bounds=bounds)
-    covered_dates = record_dates | monthly_total_dates
+    covered_dates = sorted(monthly_total_dates.union(record_dates))
 
     def count_days(date_range: DateRange) -> RangeCoverage:
-        start_date, end_date = date_range
         return RangeCoverage(
-            start_date=start_date,
-            end_date=end_date,
+            start_date=date_range.start_date,
+            end_date=date_range.end_date,
             day_count=date_range.day_count,
-            recorded_day_count=sum(start_date <= day <= end_date for day in record_dates),
-            covered_day_count=sum(start_date <= day <= end_date for day in covered_dates),
+            recorded_day_count=_count_dates(record_dates, date_range),
+            covered_day_count=_count_dates(covered_dates, date_range),
         )
 
     def compare_ranges(comparison: Comparison | None) -> ComparisonCoverage | None:
@@ -51,9 +51,14 @@ def read_coverage(
         period=count_days(period.date_range),
         previous=compare_ranges(figures.previous),
         year_earlier=compare_ranges(figures.year_earlier),
-        data_through_date=max(covered_dates),
+        data_through_date=covered_dates[-1],
         has_monthly_totals=any(total.has_monthly_total for total in totals),
     )
+
+
+def _count_dates(sorted_dates: list[date], date_range: DateRange) -> int:
+    start_date, end_date = date_range
+    return bisect_right(sorted_dates, end_date) - bisect_left(sorted_dates, start_date)
 
 
 def _read_monthly_total_dates(

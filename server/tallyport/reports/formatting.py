@@ -16,8 +16,6 @@ from tallyport.enums import Language, Metric
 MISSING_VALUE = "—"
 KG_PER_TONNE = 1000
 SCALED_QUANTUM = Decimal("0.01")
-FIXED_PATTERN = "#,##0.00"
-EXACT_PATTERN = "#,##0.###"
 
 
 class Scale(NamedTuple):
@@ -38,39 +36,38 @@ class Notation(NamedTuple):
 
 NOTATIONS = {
     Language.ENGLISH: Notation(
-        Locale("en", "GB"),
-        [Scale(10**6, "M"), Scale(10**9, "B"), Scale(10**12, "T")],
-        "",
-        " kg",
-        " t",
+        locale=Locale("en", "GB"),
+        scales=[Scale(10**6, "M"), Scale(10**9, "B"), Scale(10**12, "T")],
+        order_unit="",
+        kg_unit=" kg",
+        tonne_unit=" t",
     ),
     Language.CHINESE: Notation(
-        Locale("zh"),
-        [Scale(10**4, "万"), Scale(10**8, "亿"), Scale(10**12, "万亿")],
-        "单",
-        "千克",
-        "吨",
+        locale=Locale("zh"),
+        scales=[Scale(10**4, "万"), Scale(10**8, "亿"), Scale(10**12, "万亿")],
+        order_unit="单",
+        kg_unit="千克",
+        tonne_unit="吨",
     ),
 }
 
 
 def format_percent(percent: Decimal | None) -> str:
     """Return `percent` without its sign, which a word or an arrow gives."""
-    return MISSING_VALUE if percent is None else _format_number(abs(percent), "#,##0.0") + "%"
+    return MISSING_VALUE if percent is None else _format_number(abs(percent), 1) + "%"
 
 
 def format_change(percent: Decimal | None) -> str:
     if percent is None:
         return MISSING_VALUE
-    arrow = "▲" if percent > 0 else "▼" if percent < 0 else "▶"
+    arrow = "▲" if percent > 0 else "▼" if percent < 0 else "→"
     return f"{arrow} {format_percent(percent)}"
 
 
-def _format_number(value: Decimal, pattern: str) -> str:
-    # Babel rounds with the current decimal context, which is half-even by default. English and
-    # Chinese use the same separators.
+def _format_number(value: Decimal, fraction_digits: int = 2) -> str:
+    # `format` rounds with the current decimal context, which is half-even by default.
     with localcontext(DECIMAL_CONTEXT):
-        return numbers.format_decimal(value, pattern, locale=NOTATIONS[Language.ENGLISH].locale)
+        return format(value, f",.{fraction_digits}f")
 
 
 @dataclass(frozen=True)
@@ -88,11 +85,12 @@ class ReportFormatter:
             return MISSING_VALUE
         if metric == Metric.FREIGHT_KG:
             if is_exact or value < KG_PER_TONNE:
-                return _format_number(value, EXACT_PATTERN) + self.notation.kg_unit
+                return f"{value.normalize(DECIMAL_CONTEXT):,f}{self.notation.kg_unit}"
             return self._format_scaled_number(value / KG_PER_TONNE) + self.notation.tonne_unit
-        is_scaled = not is_exact and self._select_scale(value) != UNSCALED
-        pattern = EXACT_PATTERN if metric == Metric.ORDER_COUNT else FIXED_PATTERN
-        text = self._format_scaled_number(value) if is_scaled else _format_number(value, pattern)
+        if is_exact or self._select_scale(value) == UNSCALED:
+            text = _format_number(value, fraction_digits=0 if metric == Metric.ORDER_COUNT else 2)
+        else:
+            text = self._format_scaled_number(value)
         if metric == Metric.ORDER_COUNT:
             return text + self.notation.order_unit
         return self._add_currency(text)
@@ -110,7 +108,7 @@ class ReportFormatter:
     def format_column_value(self, value: Decimal | None, scale: Scale) -> str:
         if value is None:
             return MISSING_VALUE
-        return _format_number(value / scale.divisor, FIXED_PATTERN)
+        return _format_number(value / scale.divisor)
 
     def format_date(self, day: date, pattern: str = "long") -> str:
         return dates.format_date(day, pattern, locale=self.notation.locale)

@@ -4,7 +4,7 @@ from datetime import date
 
 from sqlmodel import Session
 
-from tallyport.analytics.analysis.group_readers import read_buckets, read_groups, read_trade_period
+from tallyport.analytics.analysis.group_readers import read_buckets, read_groups
 from tallyport.analytics.analysis.groups import build_items, build_period_group
 from tallyport.analytics.analysis.schemas import Dimension
 from tallyport.analytics.arithmetic import compute_share_percent
@@ -30,19 +30,21 @@ FiguresByMetric = dict[Metric, PeriodFigures]
 
 def read_summary(session: Session, *, zone: Zone, period: Period, today: date) -> ReportSummary:
     figures, year_to_date = _read_metrics(session, zone=zone, period=period, today=today)
-    if not figures[Metric.GOODS_VALUE].total.has_data:
+    goods_figures = figures[Metric.GOODS_VALUE]
+    if not goods_figures.total.has_data:
         raise NoDataForPeriodError(
             f"No data for period periodKey={period.key}", {"periodKey": period.key}
         )
-    goods_value = build_period_group(figures[Metric.GOODS_VALUE], today)
+    goods_value = build_period_group(goods_figures, today)
     order_count = build_period_group(figures[Metric.ORDER_COUNT], today)
     tax_paid = figures[Metric.TAX_PAID].total.value
 
     selection = Selection(zone)
     buckets = read_buckets(session, selection=selection, period=period, today=today)
-    trade_period = read_trade_period(session, selection=selection, period=period, today=today)
-    categories = read_groups(session, trade_period=trade_period, dimension=Dimension.CATEGORY)
-    age_bands = read_groups(session, trade_period=trade_period, dimension=Dimension.AGE_BAND)
+    categories, age_bands = (
+        read_groups(session, selection=selection, figures=goods_figures, dimension=dimension)
+        for dimension in (Dimension.CATEGORY, Dimension.AGE_BAND)
+    )
     return ReportSummary(
         zone_name=zone.name,
         currency=zone.currency,
@@ -50,7 +52,7 @@ def read_summary(session: Session, *, zone: Zone, period: Period, today: date) -
         tax_rate_note=zone.tax_rate_note,
         counted_sources=zone.counted_sources,
         is_provisional=not period.has_ended(today),
-        coverage=read_coverage(session, selection=selection, figures=figures[Metric.GOODS_VALUE]),
+        coverage=read_coverage(session, selection=selection, figures=goods_figures),
         totals={metric: build_total(figures[metric], metric, today) for metric in Metric},
         average_order_value=build_average_order_value(goods_value, order_count),
         tax_share_percent=compute_share_percent(tax_paid, goods_value.value),

@@ -4,7 +4,6 @@ from dataclasses import replace
 from datetime import date
 from decimal import Decimal
 from functools import cache
-from typing import NamedTuple
 
 from sqlmodel import Session
 
@@ -17,38 +16,15 @@ from tallyport.analytics.periods import DateRange, Period, PeriodType, list_peri
 from tallyport.analytics.selection import Selection
 
 
-class TradePeriod(NamedTuple):
-    """A period as its trade records alone describe it: the basis of category and age groups."""
-
-    selection: Selection
-    figures: PeriodFigures
-    record_dates: list[date]
-
-    def get_default_value(self, date_range: DateRange) -> Decimal | None:
-        """Return the value of a group without records: 0 if `date_range` has any, else None."""
-        start_date, end_date = date_range
-        has_records = any(start_date <= day <= end_date for day in self.record_dates)
-        return Decimal(0) if has_records else None
-
-
-def read_trade_period(
-    session: Session, *, selection: Selection, period: Period, today: date
-) -> TradePeriod:
-    selection = replace(selection, trade_records_only=True)
-    [figures] = read_period_figures(session, selection=selection, periods=[period], today=today)
-    record_dates = list_record_dates(session, selection=selection, date_range=period.date_range)
-    return TradePeriod(selection, figures, record_dates)
-
-
 def read_groups(
-    session: Session, *, trade_period: TradePeriod, dimension: Dimension
+    session: Session, *, selection: Selection, figures: PeriodFigures, dimension: Dimension
 ) -> list[Group]:
-    """Return the categories or age bands of the period and its comparisons, largest first.
+    """Return the categories or age bands in the ranges of `figures`, largest first.
 
-    A group that had records only a year earlier has the value None.
+    They are sums of trade records alone. A group without records counts as 0 in a range that has
+    any, and a group that had records only a year earlier has the value None.
     """
     read_totals = read_age_band_totals if dimension == Dimension.AGE_BAND else read_category_totals
-    selection, figures = trade_period.selection, trade_period.figures
 
     # The five ranges of an ended period are only two or three distinct ones.
     @cache
@@ -61,7 +37,10 @@ def read_groups(
             return {}
         current = read_values(comparison.current_range)
         earlier = read_values(comparison.earlier_range)
-        default_value = trade_period.get_default_value(comparison.current_range)
+        has_records = current or list_record_dates(
+            session, selection=selection, date_range=comparison.current_range
+        )
+        default_value = Decimal(0) if has_records else None
         return {
             key: Change(current.get(key, default_value), earlier.get(key))
             for key in current | earlier

@@ -2,14 +2,13 @@
 
 from dataclasses import replace
 from datetime import date, datetime
+from functools import partial
 
 from sqlmodel import Session
 
 from tallyport.analytics.analysis.group_readers import (
-    get_bucket_type,
     read_buckets,
     read_groups,
-    read_trade_period,
 )
 from tallyport.analytics.analysis.groups import (
     build_items,
@@ -29,6 +28,7 @@ from tallyport.analytics.analysis.schemas import (
 )
 from tallyport.analytics.arithmetic import round_value
 from tallyport.analytics.comparisons import read_period_figures
+from tallyport.analytics.coverage import list_record_dates
 from tallyport.analytics.periods import Period, PeriodType
 from tallyport.analytics.schemas import ComparisonResponse
 from tallyport.analytics.selection import Selection
@@ -70,11 +70,13 @@ def _read_figures(
 ) -> AnalysisFigures:
     # A period is compared whole from any date after its end.
     reference_date = date.max if query.compare_whole_period else today
-    trade_period = read_trade_period(
-        session, selection=selection, period=period, today=reference_date
+    has_month_buckets = query.dimension == Dimension.TIME and period.type != PeriodType.MONTH
+    selection = replace(selection, trade_records_only=not has_month_buckets)
+    [figures] = read_period_figures(
+        session, selection=selection, periods=[period], today=reference_date
     )
-    figures = trade_period.figures
-    categories = read_groups(session, trade_period=trade_period, dimension=Dimension.CATEGORY)
+    read_dimension = partial(read_groups, session, selection=selection, figures=figures)
+    categories = read_dimension(dimension=Dimension.CATEGORY)
 
     if query.dimension == Dimension.TIME:
         buckets = read_buckets(session, selection=selection, period=period, today=reference_date)
@@ -83,24 +85,19 @@ def _read_figures(
             for bucket in buckets
             if bucket.period.start_date <= today or bucket.total.has_data
         ]
-        if get_bucket_type(period) == PeriodType.MONTH:
-            # Month buckets include monthly totals, so their sum must too.
-            [figures] = read_period_figures(
-                session, selection=selection, periods=[period], today=reference_date
-            )
     else:
-        groups = categories
-        if query.dimension == Dimension.AGE_BAND:
-            groups = read_groups(session, trade_period=trade_period, dimension=query.dimension)
+        is_by_category = query.dimension == Dimension.CATEGORY
+        groups = categories if is_by_category else read_dimension(dimension=query.dimension)
         groups = [group for group in groups if group.value is not None]
 
+    record_dates = list_record_dates(session, selection=selection, date_range=period.date_range)
     has_monthly_total = _has_monthly_total(session, selection=selection, period=period)
     return AnalysisFigures(
         total=round_value(figures.total.value, query.metric),
         previous=ComparisonResponse.from_comparison(figures.previous, query.metric),
         year_earlier=ComparisonResponse.from_comparison(figures.year_earlier, query.metric),
         day_count=period.date_range.day_count,
-        recorded_day_count=len(trade_period.record_dates),
+        recorded_day_count=len(record_dates),
         excludes_monthly_totals=has_monthly_total and not figures.total.has_monthly_total,
         items=build_items(groups, query.metric),
         declining_categories=list_declining_categories(categories, query.metric),
@@ -108,6 +105,6 @@ def _read_figures(
 
 
 def _has_monthly_total(session: Session, *, selection: Selection, period: Period) -> bool:
-    unfiltered = replace(selection, source=None, category=None)
+    unfiltered = replace(selection, source=None, category=None, trade_records_only=False)
     totals = read_totals(session, selection=unfiltered, ranges=[period.date_range])
     return totals[period.date_range].has_monthly_total
