@@ -101,7 +101,7 @@ class MemberClient:
         self.member = member
         self.clock = clock
 
-    def request(self, method, path, *, params=None, **options):
+    def request(self, method, path, *, params=None, headers=None, **options):
         token = create_access_token(
             user_id=self.member.user_id, secret=JWT_SECRET, now=self.clock()
         )
@@ -109,7 +109,7 @@ class MemberClient:
             method,
             path,
             params={"zoneId": str(self.member.zone_id)} | (params or {}),
-            headers={"Authorization": f"Bearer {token}"},
+            headers={"Authorization": f"Bearer {token}"} | (headers or {}),
             **options,
         )
 
