@@ -10,8 +10,8 @@ import pandas as pd
 
 from tallyport.forecast.engine.arrays import FloatArray
 from tallyport.forecast.engine.drivers import Effect, get_direction
-from tallyport.forecast.engine.gaussian_process import fit_gaussian_process
-from tallyport.forecast.engine.regression import RegressionFit, fit_ridge_regression
+from tallyport.forecast.engine.gaussian_process import GaussianProcess
+from tallyport.forecast.engine.regression import fit_ridge_regression
 from tallyport.forecast.engine.types import HORIZON_MONTHS, DriverKind
 
 # The years for which the `holidays` package has the festival's date.
@@ -19,10 +19,9 @@ CALENDAR_YEARS = range(1950, 2101)
 # First and last day of each window, counted from the lunar New Year's Day.
 FESTIVAL_WINDOWS = ((-14, -1), (0, 13), (14, 34))
 PRIOR_DEVIATIONS = np.array([0.4, 0.1, 0.1, 0.1])
+OUTLIER_PRIOR_DEVIATION = 10.0
 DRIVER_COLUMNS = {DriverKind.WEEKDAY_COUNT: slice(0, 1), DriverKind.SPRING_FESTIVAL: slice(1, 4)}
 MIN_DRIVER_Z_SCORE = 2.5
-# The first fit mistakes calendar effects for noise and shrinks them too much.
-FIT_ITERATION_COUNT = 2
 
 
 @dataclass(frozen=True)
@@ -30,39 +29,40 @@ class CalendarModel:
     """`regressors` has one row per fitted and predicted month."""
 
     regressors: FloatArray
-    fit: RegressionFit
+    coefficients: FloatArray
+    z_scores: FloatArray
 
     @property
     def log_changes(self) -> FloatArray:
-        return self.regressors @ self.fit.coefficients
+        return self.regressors @ self.coefficients
 
     def list_significant_effects(self) -> list[Effect]:
         effects = []
-        z_scores = self.fit.coefficients / self.fit.standard_errors
         for kind, columns in DRIVER_COLUMNS.items():
-            z_score = max(z_scores[columns], key=abs)
+            z_score = max(self.z_scores[columns], key=abs)
             if abs(z_score) >= MIN_DRIVER_Z_SCORE:
                 regressors = self.regressors[-HORIZON_MONTHS:, columns]
-                log_changes = regressors @ self.fit.coefficients[columns]
+                log_changes = regressors @ self.coefficients[columns]
                 direction = get_direction(z_score)
                 effects.append(Effect(kind, log_changes, lead_months=0, direction=direction))
         return effects
 
 
-def fit_calendar_model(log_values: FloatArray, months: list[date]) -> CalendarModel:
-    """Fit by generalised least squares. `months` are the fitted and the predicted months."""
+def fit_calendar_model(
+    log_values: FloatArray,
+    months: list[date],
+    process: GaussianProcess,
+    outlier_dummies: FloatArray,
+) -> CalendarModel:
+    """Fit by generalised least squares, with the error covariance of `process`."""
     regressors = _build_regressor_table().reindex(pd.to_datetime(months), fill_value=0).to_numpy()
-    fitted_regressors = regressors[: len(log_values)]
-    adjusted_values = log_values
-    for _ in range(FIT_ITERATION_COUNT):
-        process = fit_gaussian_process(adjusted_values)
-        fit = fit_ridge_regression(
-            process.whiten_columns(fitted_regressors),
-            process.whiten_columns(log_values - log_values.mean()),
-            PRIOR_DEVIATIONS,
-        )
-        adjusted_values = log_values - fitted_regressors @ fit.coefficients
-    return CalendarModel(regressors, fit)
+    fit = fit_ridge_regression(
+        process.whiten_columns(np.hstack([regressors[: len(log_values)], outlier_dummies])),
+        process.whiten_columns(log_values - log_values.mean()),
+        np.append(PRIOR_DEVIATIONS, np.full(outlier_dummies.shape[1], OUTLIER_PRIOR_DEVIATION)),
+    )
+    columns = slice(regressors.shape[1])
+    return CalendarModel(regressors, fit.coefficients[columns], fit.z_scores[columns])
 
 
 @cache
@@ -74,12 +74,12 @@ def _build_regressor_table() -> pd.DataFrame:
     days = pd.date_range(date(CALENDAR_YEARS[0], 1, 1), date(CALENDAR_YEARS[-1], 12, 31))
     festival_dates = {year: _get_festival_date(year) for year in CALENDAR_YEARS}
     day_offsets = pd.Series((days - pd.to_datetime(days.year.map(festival_dates))).days, days)
-    weekday_counts = pd.Series(days.dayofweek < 5, days).resample("MS").sum()
+    weekday_counts = pd.Series(days.day_of_week < 5, days).resample("MS").sum()
     window_shares = [
         day_offsets.between(first_day, last_day).resample("MS").sum() / (last_day - first_day + 1)
         for first_day, last_day in FESTIVAL_WINDOWS
     ]
-    table = pd.concat([weekday_counts.map(np.log), *window_shares], axis="columns")
+    table = pd.concat([weekday_counts.map(np.log), *window_shares], axis="columns", sort=True)
     return table - table.groupby(pd.DatetimeIndex(table.index).month).transform("mean")
 
 

@@ -14,40 +14,43 @@ MAX_CORRECTION_COUNT = 6
 MIN_ROBUST_DEVIATION = 0.7
 
 
-def fit_without_outliers(values: FloatArray) -> GaussianProcess:
+def fit_without_outliers(values: FloatArray) -> tuple[GaussianProcess, FloatArray]:
     """Correct the most significant outlier and refit, until none exceeds its threshold.
 
-    A level shift is corrected by moving the earlier months, so the newest level is kept.
+    Returns the process and one dummy column per corrected outlier. A level shift is corrected by
+    moving the earlier months, so the newest level is kept.
     """
     month_count = len(values)
     spikes = np.eye(month_count)
     shifts = np.triu(np.ones_like(spikes))[:, MIN_LEVEL_MONTHS - 1 : -MIN_LEVEL_MONTHS]
-    patterns = np.hstack([spikes, shifts])
-    is_spike = np.arange(patterns.shape[1]) < month_count
+    dummies = np.hstack([spikes, shifts])
+    is_spike = np.arange(dummies.shape[1]) < month_count
     thresholds = np.where(is_spike, SPIKE_THRESHOLD, LEVEL_SHIFT_THRESHOLD)
 
     process = fit_gaussian_process(values)
+    is_corrected = np.zeros_like(is_spike)
     for _ in range(MAX_CORRECTION_COUNT):
-        sizes, z_scores = _estimate_patterns(process, patterns)
+        sizes, z_scores = _estimate_dummies(process, dummies)
         deviation = median_abs_deviation(z_scores[is_spike], scale="normal")
         scores = np.abs(z_scores) / max(deviation, MIN_ROBUST_DEVIATION)
         if not np.any(scores > thresholds):
             break
         index = np.argmax(np.where(scores > thresholds, scores, 0))
+        is_corrected[index] = True
         if not is_spike[index]:
             thresholds[~is_spike] = np.inf
-        process = fit_gaussian_process(process.values - sizes[index] * patterns[:, index])
-    return process
+        process = fit_gaussian_process(process.values - sizes[index] * dummies[:, index])
+    return process, dummies[:, is_corrected]
 
 
-def _estimate_patterns(
-    process: GaussianProcess, patterns: FloatArray
+def _estimate_dummies(
+    process: GaussianProcess, dummies: FloatArray
 ) -> tuple[FloatArray, FloatArray]:
-    """Return the coefficient and z-score of each column of `patterns`, fitted on its own.
+    """Return the coefficient and z-score of each column of `dummies`, fitted on its own.
 
     For a spike, the coefficient is the month's leave-one-out residual.
     """
-    whitened_patterns = process.whiten_columns(patterns)
-    norms = np.linalg.norm(whitened_patterns, axis=0)
-    z_scores = process.innovations @ whitened_patterns / norms
+    whitened_dummies = process.whiten_columns(dummies)
+    norms = np.linalg.norm(whitened_dummies, axis=0)
+    z_scores = process.innovations @ whitened_dummies / norms
     return z_scores / norms, z_scores

@@ -23,8 +23,8 @@ MIN_RELATIVE_DEVIATION = 1e-9
 class AlignedSeries:
     """An external series with one element per fitted and predicted month.
 
-    `levels` is NaN outside the known months. `changes` are the standardised monthly changes
-    without drift and seasonality, and zero outside the known months.
+    `levels` is NaN outside the known months. `changes` are its monthly changes without drift and
+    seasonality, and zero outside the known months. Both are scaled to give `changes` unit variance.
     """
 
     key: str
@@ -71,7 +71,7 @@ def _align_series(series: SeriesInput, months: list[date]) -> AlignedSeries | Dr
     deviation = changes[:-HORIZON_MONTHS].std()
     if deviation <= MIN_RELATIVE_DEVIATION * np.abs(known_levels).max():
         return DropReason.NO_VARIATION
-    return AlignedSeries(series.key, is_known_in_advance, levels, changes / deviation)
+    return AlignedSeries(series.key, is_known_in_advance, levels / deviation, changes / deviation)
 
 
 def _compute_adjusted_changes(levels: FloatArray) -> FloatArray:

@@ -6,15 +6,14 @@ from datetime import date
 import numpy as np
 from threadpoolctl import threadpool_limits
 
+from tallyport.forecast.engine.adjustment import fit_adjusted_process
 from tallyport.forecast.engine.arrays import FloatArray, list_months
-from tallyport.forecast.engine.calendar_effects import fit_calendar_model
 from tallyport.forecast.engine.drivers import rank_drivers
 from tallyport.forecast.engine.ensemble import combine_estimators
 from tallyport.forecast.engine.estimators import ESTIMATORS, TrainingData
 from tallyport.forecast.engine.evaluation import evaluate_holdout
 from tallyport.forecast.engine.factors import estimate_factor_effect, extract_factors
 from tallyport.forecast.engine.indicators import apply_indicators
-from tallyport.forecast.engine.outliers import fit_without_outliers
 from tallyport.forecast.engine.panel import select_external_series
 from tallyport.forecast.engine.screening import select_indicators
 from tallyport.forecast.engine.transform import LogTransform, fit_log_transform
@@ -61,9 +60,7 @@ def predict_months(forecast_input: ForecastInput) -> Prediction:
         return _predict_constant(forecast_input, months[fitted_count:])
 
     transform = fit_log_transform(values)
-    log_values = transform.apply(values)
-    calendar = fit_calendar_model(log_values, months)
-    process = fit_without_outliers(log_values - calendar.log_changes[:fitted_count])
+    process, calendar = fit_adjusted_process(transform.apply(values), months)
 
     panel, dropped_series = select_external_series(forecast_input.external_series, months)
     factors = extract_factors(panel, len(months))

@@ -10,7 +10,7 @@ from tallyport.forecast.engine.arrays import FloatArray
 @dataclass(frozen=True)
 class RegressionFit:
     coefficients: FloatArray
-    standard_errors: FloatArray
+    z_scores: FloatArray
 
 
 def fit_ridge_regression(
@@ -19,4 +19,5 @@ def fit_ridge_regression(
     """Return the posterior for `targets` whose errors are independent with unit variance."""
     prior_precision = np.eye(regressors.shape[1]) / np.square(prior_deviations)
     covariance = np.linalg.inv(regressors.T @ regressors + prior_precision)
-    return RegressionFit(covariance @ regressors.T @ targets, np.sqrt(np.diag(covariance)))
+    coefficients = covariance @ regressors.T @ targets
+    return RegressionFit(coefficients, coefficients / np.sqrt(np.diag(covariance)))
