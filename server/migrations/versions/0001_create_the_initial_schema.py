@@ -319,7 +319,7 @@ def upgrade() -> None:
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("zone_id", sa.Uuid(), nullable=False),
         sa.Column("batch_id", sa.Uuid(), nullable=False),
-        sa.Column("record_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("record_id", sa.String(collation="C"), nullable=True),
         sa.Column("occurred_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("local_date", sa.Date(), nullable=False),
         sa.Column("local_hour", sa.SmallInteger(), nullable=True),
@@ -822,7 +822,7 @@ def upgrade() -> None:
     op.create_table(
         "staged_tables",
         sa.Column("batch_id", sa.Uuid(), nullable=False),
-        sa.Column("table_json", sa.LargeBinary(), nullable=False),
+        sa.Column("compressed_json", sa.LargeBinary(), nullable=False),
         sa.ForeignKeyConstraint(["batch_id"], ["import_batches.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("batch_id"),
     )
