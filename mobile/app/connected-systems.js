@@ -1,0 +1,1 @@
+export { ConnectedSystemsScreen as default } from '@/components/connectedSystems/ConnectedSystemsScreen'

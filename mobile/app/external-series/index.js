@@ -1,0 +1,1 @@
+export { ExternalSeriesScreen as default } from '@/components/externalSeries/ExternalSeriesScreen'

@@ -1,0 +1,1 @@
+export { RejectedRowsScreen as default } from '@/components/imports/RejectedRowsScreen'

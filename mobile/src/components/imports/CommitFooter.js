@@ -1,0 +1,47 @@
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+
+import { getErrorMessage } from '@/api/errors'
+import { commitImportBatch } from '@/api/imports'
+import { Button, Notice, useToast } from '@/components/common'
+import { useZoneMutation } from '@/hooks/useZoneMutation'
+
+// The server answers `not_found` once it has removed an expired preview.
+const EXPIRY_ERROR_CODES = ['preview_expired', 'not_found']
+
+export function CommitFooter({ preview, onRepeatUpload }) {
+  const { t } = useTranslation()
+  const showToast = useToast()
+  const commit = useZoneMutation(commitImportBatch, {
+    onSuccess: (batch) =>
+      showToast(t('imports.committed', { count: batch.rowsOk, context: batch.type })),
+  })
+
+  if (EXPIRY_ERROR_CODES.includes(commit.error?.code)) {
+    return (
+      <>
+        <Notice tone="amber">{t('errors.preview_expired')}</Notice>
+        <Button
+          label={t('imports.checkAgain')}
+          disabled={commit.isDisabled}
+          onPress={onRepeatUpload}
+        />
+      </>
+    )
+  }
+
+  const labelKey = commit.isPending ? 'imports.committing' : 'imports.commit'
+  return (
+    <>
+      {commit.error && <Notice tone="red">{getErrorMessage(commit.error, t)}</Notice>}
+      <Button
+        label={t(labelKey, { count: preview.rowsOk, context: preview.type })}
+        loading={commit.isPending}
+        disabled={commit.isDisabled || preview.rowsOk === 0}
+        onPress={() =>
+          commit.mutate({ batchId: preview.id }, { onSuccess: () => router.dismissTo('/imports') })
+        }
+      />
+    </>
+  )
+}

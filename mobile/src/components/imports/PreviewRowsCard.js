@@ -1,0 +1,87 @@
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+
+import { Button, Card, Table } from '@/components/common'
+import { useFormatter } from '@/hooks/useFormatter'
+
+import { InvalidCellBadge } from './InvalidCellBadge'
+import { describeRowErrors, formatCell, getColumnTitle, isNumericColumn } from './rowText'
+
+/** Minimum widths, in display order. A phone shows the first five columns without scrolling. */
+const COLUMN_WIDTHS = {
+  line: 40,
+  seriesCode: 120,
+  occurredAt: 88,
+  month: 70,
+  direction: 66,
+  orderCount: 56,
+  goodsValue: 90,
+  value: 90,
+  freightKg: 80,
+  taxPaid: 80,
+  scope: 84,
+  source: 88,
+  category: 140,
+  buyerAgeBand: 90,
+  recordId: 130,
+  label: 180,
+  provider: 140,
+}
+const DIGIT_WIDTH = 9
+
+function getColumnWidth(column, rows) {
+  if (!isNumericColumn(column)) return COLUMN_WIDTHS[column]
+  const textWidths = rows.map(({ cells }) => (cells[column].length ?? 0) * DIGIT_WIDTH)
+  return Math.max(COLUMN_WIDTHS[column], ...textWidths)
+}
+
+export function PreviewRowsCard({ preview }) {
+  const { t } = useTranslation()
+  const formatter = useFormatter()
+
+  function renderCell({ line, cells, errors }, column) {
+    if (column === 'line') return line
+    const isInvalid = errors.some((error) => error.column === column)
+    return isInvalid ? (
+      <InvalidCellBadge text={cells[column]} />
+    ) : (
+      formatCell(column, cells[column], t, formatter)
+    )
+  }
+
+  const columnKeys = Object.keys(COLUMN_WIDTHS).filter(
+    (key) => key === 'line' || preview.columns.includes(key),
+  )
+  const rows = preview.rows.map((row, index) => ({
+    key: index,
+    cells: Object.fromEntries(columnKeys.map((key) => [key, renderCell(row, key)])),
+    error: describeRowErrors(row, t),
+  }))
+  const columns = columnKeys.map((key) => ({
+    key,
+    title: getColumnTitle(key, t),
+    flex: getColumnWidth(key, rows),
+  }))
+
+  return (
+    <Card
+      isFlush
+      title={t('imports.firstRows', { count: rows.length })}
+      action={
+        preview.rowsRejected > 0 && (
+          <Button
+            variant="text"
+            label={t('imports.allRejectedRows')}
+            onPress={() => router.push(`/imports/${preview.id}`)}
+          />
+        )
+      }
+    >
+      <Table
+        columns={columns}
+        rows={rows}
+        minWidth={columns.reduce((width, { flex }) => width + flex, 0)}
+      />
+    </Card>
+  )
+}

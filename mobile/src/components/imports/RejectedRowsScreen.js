@@ -1,0 +1,100 @@
+import { useLocalSearchParams } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import { getRejectedRowsCsv, listRejectedRows } from '@/api/imports'
+import {
+  Button,
+  CardHeader,
+  EmptyState,
+  ListScreen,
+  Notice,
+  QueryState,
+  Row,
+  Stack,
+  Text,
+} from '@/components/common'
+import { useFormatter } from '@/hooks/useFormatter'
+import { useZoneInfiniteQuery } from '@/hooks/useZoneInfiniteQuery'
+import { colors, spacing } from '@/theme'
+
+import { InvalidCellBadge } from './InvalidCellBadge'
+import { describeCause, getColumnTitle } from './rowText'
+import { useShareServerCsv } from './useShareServerCsv'
+
+function RejectedRow({ row }) {
+  const { t } = useTranslation()
+  return (
+    <Stack accessible gap={spacing.xs} style={styles.row}>
+      <Text variant="bodyStrong">{t('imports.line', { line: row.line })}</Text>
+      {row.errors.map((error, index) => (
+        <Stack key={index} gap={2}>
+          {error.column && (
+            <Row>
+              <Text variant="smallStrong">{getColumnTitle(error.column, t)}</Text>
+              <InvalidCellBadge text={row.cells[error.column]} />
+            </Row>
+          )}
+          <Text variant="small" color={colors.danger}>
+            {describeCause(error, t)}
+          </Text>
+        </Stack>
+      ))}
+      <Text variant="caption" numberOfLines={3}>
+        {Object.values(row.cells).filter(Boolean).join(' · ')}
+      </Text>
+    </Stack>
+  )
+}
+
+export function RejectedRowsScreen() {
+  const { t } = useTranslation()
+  const { formatNumber } = useFormatter()
+  const { batchId } = useLocalSearchParams()
+  const query = useZoneInfiniteQuery('rejectedRows', listRejectedRows, { batchId })
+  const shareRows = useShareServerCsv(getRejectedRowsCsv)
+  const rows = query.data?.items ?? []
+  const hasRows = rows.length > 0
+
+  return (
+    <ListScreen
+      query={query}
+      data={rows}
+      renderItem={({ item }) => <RejectedRow row={item} />}
+      onRefresh={query.refetch}
+      header={hasRows && <Notice>{t('imports.correctionHint')}</Notice>}
+      cardHeader={
+        <CardHeader
+          title={t('imports.rejectedRows')}
+          caption={formatNumber(query.data?.totalCount)}
+        />
+      }
+      empty={
+        <QueryState query={query} skeleton="list">
+          {() => (
+            <EmptyState
+              icon="check-circle-outline"
+              tone="green"
+              title={t('imports.noRejectedRows')}
+            />
+          )}
+        </QueryState>
+      }
+      footer={
+        hasRows && (
+          <Button
+            icon="share-variant-outline"
+            label={t('ui.shareCsv')}
+            loading={shareRows.isPending}
+            disabled={shareRows.isDisabled}
+            onPress={() => shareRows.mutate({ batchId })}
+          />
+        )
+      }
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { padding: spacing.md },
+})

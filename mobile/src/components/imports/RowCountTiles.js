@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next'
+
+import { StatTile, TileGrid } from '@/components/common'
+import { useFormatter } from '@/hooks/useFormatter'
+import { colors } from '@/theme'
+
+export function RowCountTiles({ batch }) {
+  const { t } = useTranslation()
+  const { formatNumber } = useFormatter()
+  return (
+    <TileGrid>
+      <StatTile
+        testID="valid-row-count"
+        label={t('imports.validRows', { context: batch.type })}
+        value={formatNumber(batch.rowsOk)}
+        color={batch.rowsOk > 0 ? colors.success : colors.muted}
+      />
+      <StatTile
+        testID="rejected-row-count"
+        label={t('imports.rejectedRows', { context: batch.type })}
+        value={formatNumber(batch.rowsRejected)}
+        color={batch.rowsRejected > 0 ? colors.danger : colors.muted}
+      />
+    </TileGrid>
+  )
+}
