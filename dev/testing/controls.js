@@ -1,12 +1,21 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen, within } from '@testing-library/react-native'
 
 import { i18n } from '@/locales'
 
+export async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }))
+}
+
+export async function pressDialogButton(name) {
+  const dialog = within(await screen.findByTestId('confirm-dialog'))
+  fireEvent.press(dialog.getByRole('button', { name }))
+}
+
 /** Opens the filter pill labelled `label`, picks `value` and presses Done. */
 export async function chooseFilterOption(label, value) {
-  fireEvent.press(screen.getByRole('button', { name: label }))
+  await pressButton(label)
   fireEvent(await screen.findByTestId('option-picker'), 'valueChange', value)
-  fireEvent.press(await screen.findByRole('button', { name: i18n.t('ui.done') }))
+  await pressButton(i18n.t('ui.done'))
 }
 
 /** Opens the tooltip of a point as a screen reader does. The chart must have no selection. */

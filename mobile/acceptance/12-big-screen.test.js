@@ -3,13 +3,14 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import { PORTRAIT_EXIT_DELAY_MS } from '@/components/bigScreen/usePresentationMode'
 import { darkColors } from '@/theme'
 import { createStandInApi } from '@dev/stand-in'
+import { pressButton } from '@dev/testing/controls'
 import { renderWithStandIn } from '@dev/testing/renderApp'
 
 const ROUTE = 'GET /big-screen'
 
 async function openBigScreen(options) {
   const app = await renderWithStandIn(options)
-  fireEvent.press(await screen.findByRole('button', { name: 'Big screen' }))
+  await pressButton('Big screen')
   await screen.findByText('Goods value today')
   return app
 }
@@ -24,7 +25,7 @@ function setGoodsValue(api, value) {
 }
 
 async function pressExit(app) {
-  fireEvent.press(await screen.findByRole('button', { name: 'Exit' }))
+  await pressButton('Exit')
   await app.advanceTime(1000)
 }
 

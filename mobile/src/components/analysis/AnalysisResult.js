@@ -7,6 +7,7 @@ import { BreakdownCard } from './BreakdownCard'
 import { CategoryDetail } from './CategoryDetail'
 import { DecliningCategoriesCard } from './DecliningCategoriesCard'
 import { SummaryCard } from './SummaryCard'
+import { useCategoryQueries } from './useCategoryQueries'
 
 /** A category's detail opens in a sheet on a phone. A tablet shows it beside the ranking. */
 export function AnalysisResult({ analysis, filters, onFiltersChange }) {
@@ -15,8 +16,10 @@ export function AnalysisResult({ analysis, filters, onFiltersChange }) {
   const defaultCategory =
     isTablet && analysis.dimension === 'category' ? analysis.items[0]?.dimensionValue : null
   const category = selectedCategory ?? defaultCategory
+  const { periodKey } = analysis
+  const categoryQueries = useCategoryQueries({ ...filters, periodKey, category })
   const detail = category && (
-    <CategoryDetail category={category} periodKey={analysis.periodKey} filters={filters} />
+    <CategoryDetail {...categoryQueries} periodKey={periodKey} filters={filters} />
   )
 
   return (

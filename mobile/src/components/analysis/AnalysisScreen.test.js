@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 
 import { tones } from '@/theme'
 import { createStandInApi } from '@dev/stand-in'
-import { chooseFilterOption, selectChartPoint } from '@dev/testing/controls'
+import { chooseFilterOption, pressButton, selectChartPoint } from '@dev/testing/controls'
 import { renderWithServer, renderWithStandIn } from '@dev/testing/renderApp'
 import { createSteward, importCsv } from '@dev/testing/serverAccounts'
 
@@ -133,7 +133,7 @@ describe('with the stand-in', () => {
     const api = createStandInApi()
     api.state.analysis.total = null
     const app = await renderWithStandIn({ api, path })
-    fireEvent.press(await screen.findByRole('button', { name: 'Import data' }))
+    await pressButton('Import data')
 
     await waitFor(() => expect(app.getPathname()).toBe('/imports'))
   })
@@ -144,7 +144,7 @@ describe('with the stand-in', () => {
     const app = await renderWithStandIn({ api, path })
     await app.advanceTime(10_000)
     api.restore('GET /analysis')
-    fireEvent.press(await screen.findByRole('button', { name: 'Retry' }))
+    await pressButton('Retry')
 
     expect(await screen.findByText('Toys')).toBeOnTheScreen()
   })

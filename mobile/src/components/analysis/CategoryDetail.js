@@ -1,26 +1,19 @@
 import { useTranslation } from 'react-i18next'
 
-import { getAnalysis } from '@/api/analysis'
+import { buildAgeBandSlices } from '@/components/ageBands/ageBandSlices'
 import { DonutChart } from '@/components/charts'
 import { Divider, Notice, QueryState, Text } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
-import { useZoneQuery } from '@/hooks/useZoneQuery'
-import { ageBandColors } from '@/theme'
 
 import { AnalysisHeadline } from './AnalysisHeadline'
-import { getBreakdownTitle, getItemLabel } from './analysisText'
+import { getBreakdownTitle } from './analysisText'
 import { TrendChart } from './TrendChart'
 
 function AgeBandChart({ analysis }) {
   const { t } = useTranslation()
   const formatter = useFormatter()
   const title = getBreakdownTitle(analysis, t)
-  const slices = analysis.items.map((item) => ({
-    label: getItemLabel(item, analysis.dimension, { t, formatter }),
-    value: item.value,
-    valueText: formatter.formatPercent(item.sharePercent),
-    color: ageBandColors[item.dimensionValue],
-  }))
+  const slices = buildAgeBandSlices(analysis.items, { t, formatter })
 
   return (
     <>
@@ -31,12 +24,9 @@ function AgeBandChart({ analysis }) {
 }
 
 /** The trend and the age split of one category, under the screen's `filters`. */
-export function CategoryDetail({ category, periodKey, filters }) {
+export function CategoryDetail({ trendQuery, ageBandQuery, periodKey, filters }) {
   const { t } = useTranslation()
   const { formatPeriod } = useFormatter()
-  const params = { ...filters, periodKey, category }
-  const trendQuery = useZoneQuery('analysis', getAnalysis, { ...params, dimension: 'time' })
-  const ageBandQuery = useZoneQuery('analysis', getAnalysis, { ...params, dimension: 'ageBand' })
 
   return (
     <QueryState

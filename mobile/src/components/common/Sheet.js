@@ -22,7 +22,8 @@ const ENTRY_ANIMATION = FadeIn.duration(150)
 
 /**
  * A modal panel at the bottom of a phone or in the centre of a tablet. With `isScrollable` false,
- * it has a fixed height for a child that scrolls by itself.
+ * it has a fixed height for a child that scrolls by itself. The children render in a portal outside
+ * the navigator, so hooks that read the screen's focus belong in the parent.
  */
 export function Sheet({ visible, title, onClose, footer, isScrollable = true, children }) {
   const { t } = useTranslation()

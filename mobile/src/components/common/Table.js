@@ -1,6 +1,7 @@
 import { Fragment, isValidElement } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
+import { useLayoutSize } from '@/hooks/useLayoutSize'
 import { colors, MIN_TOUCH_SIZE, spacing } from '@/theme'
 
 import { Divider } from './Card'
@@ -48,7 +49,14 @@ export function TableHeader({ columns }) {
   )
 }
 
-export function TableRow({ columns, cells, isStrong = false, error, ...touchableProps }) {
+export function TableRow({
+  columns,
+  cells,
+  isStrong = false,
+  error,
+  errorWidth,
+  ...touchableProps
+}) {
   return (
     <>
       <Touchable {...touchableProps} style={[styles.row, isStrong && styles.strongRow]}>
@@ -64,9 +72,15 @@ export function TableRow({ columns, cells, isStrong = false, error, ...touchable
         ))}
       </Touchable>
       {error ? (
-        <Text variant="small" color={colors.danger} style={styles.error}>
-          {error}
-        </Text>
+        <View style={styles.errorRow}>
+          <Text
+            variant="small"
+            color={colors.danger}
+            style={[styles.error, { maxWidth: errorWidth }]}
+          >
+            {error}
+          </Text>
+        </View>
       ) : null}
     </>
   )
@@ -74,18 +88,20 @@ export function TableRow({ columns, cells, isStrong = false, error, ...touchable
 
 /** A short table, which scrolls horizontally when it has less than `minWidth`. */
 export function Table({ columns, rows, minWidth = 0 }) {
-  const { fontScale } = useWindowDimensions()
+  const windowSize = useWindowDimensions()
+  const [visibleSize, handleLayout] = useLayoutSize(windowSize)
   return (
     <ScrollView
       horizontal
       bounces={false}
-      contentContainerStyle={[styles.table, { minWidth: minWidth * fontScale }]}
+      onLayout={handleLayout}
+      contentContainerStyle={[styles.table, { minWidth: minWidth * windowSize.fontScale }]}
     >
       <TableHeader columns={columns} />
       {rows.map(({ key, ...rowProps }, index) => (
         <Fragment key={key}>
           {index > 0 && <Divider />}
-          <TableRow columns={columns} {...rowProps} />
+          <TableRow columns={columns} errorWidth={visibleSize.width} {...rowProps} />
         </Fragment>
       ))}
     </ScrollView>
@@ -109,6 +125,6 @@ const styles = StyleSheet.create({
   error: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
-    backgroundColor: colors.dangerSurface,
   },
+  errorRow: { backgroundColor: colors.dangerSurface },
 })
