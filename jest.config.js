@@ -35,6 +35,8 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
+  globalSetup: '<rootDir>/dev/testing/globalSetup.js',
+  globalTeardown: '<rootDir>/dev/testing/globalTeardown.js',
   testTimeout: 60_000,
   projects: [
     createProject('ios', ['**/*.test.js']),

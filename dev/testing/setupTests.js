@@ -11,6 +11,11 @@ jest.mock('react-native-reanimated', () => ({
   useReducedMotion: () => true,
 }))
 
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+)
+
 const loggedWarnings = []
 
 for (const method of ['warn', 'error']) {

@@ -1,8 +1,8 @@
 import analysis from './analysis.json'
 import auth from './auth.json'
 import bigScreen from './bigScreen.json'
-import common from './common.json'
 import connectedSystems from './connectedSystems.json'
+import errors from './errors.json'
 import externalSeries from './externalSeries.json'
 import forecast from './forecast.json'
 import history from './history.json'
@@ -13,14 +13,16 @@ import more from './more.json'
 import navigation from './navigation.json'
 import policies from './policies.json'
 import reports from './reports.json'
+import terms from './terms.json'
+import ui from './ui.json'
 import zones from './zones.json'
 
 export const englishBundles = [
   analysis,
   auth,
   bigScreen,
-  common,
   connectedSystems,
+  errors,
   externalSeries,
   forecast,
   history,
@@ -31,5 +33,7 @@ export const englishBundles = [
   navigation,
   policies,
   reports,
+  terms,
+  ui,
   zones,
 ]

@@ -1,0 +1,9 @@
+/* Inter, where it is installed, resembles a phone's system font. Icons keep their own font. */
+#root *:not([style*='material-community']) {
+  font-family: Inter, 'Noto Sans CJK SC', system-ui, sans-serif !important;
+}
+
+/* A phone draws no permanent scroll bars. */
+* {
+  scrollbar-width: none;
+}

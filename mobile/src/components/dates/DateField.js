@@ -1,0 +1,65 @@
+import { lightFormat } from 'date-fns/lightFormat'
+import { parseISO } from 'date-fns/parseISO'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Platform, StyleSheet, View } from 'react-native'
+
+import { ButtonField } from '@/components/common'
+import { useFormatter } from '@/hooks/useFormatter'
+import { useServices } from '@/hooks/useServices'
+
+// The picker is a dialog on Android, and a set of wheels below the field on iOS.
+const IS_DIALOG = Platform.OS === 'android'
+
+/** Uses the local calendar date. `toISOString` would give the previous day east of UTC. */
+function formatIsoDate(date) {
+  return lightFormat(date, 'yyyy-MM-dd')
+}
+
+/** A calendar date input. `value`, the limits and the argument of `onChange` are `YYYY-MM-DD`. */
+export function DateField({ value, minimumDate, maximumDate, onChange, ...fieldProps }) {
+  const { i18n } = useTranslation()
+  const { DateTimePicker } = useServices()
+  const formatter = useFormatter()
+  const [isOpen, setIsOpen] = useState(false)
+
+  function togglePicker() {
+    // The wheels report only changes, so an empty field takes the date that they open on.
+    if (!value) onChange(formatIsoDate(new Date()))
+    setIsOpen(!isOpen)
+  }
+
+  function handleValueChange(event, date) {
+    if (IS_DIALOG) setIsOpen(false)
+    onChange(formatIsoDate(date))
+  }
+
+  return (
+    <View>
+      <ButtonField
+        {...fieldProps}
+        icon={isOpen ? 'chevron-up' : 'calendar-outline'}
+        text={value ? formatter.formatDate(value) : undefined}
+        onPress={togglePicker}
+      />
+      {isOpen && value ? (
+        <DateTimePicker
+          mode="date"
+          display={IS_DIALOG ? 'default' : 'spinner'}
+          locale={i18n.language}
+          themeVariant="light"
+          value={parseISO(value)}
+          minimumDate={minimumDate && parseISO(minimumDate)}
+          maximumDate={maximumDate && parseISO(maximumDate)}
+          onValueChange={handleValueChange}
+          onDismiss={() => setIsOpen(false)}
+          style={styles.picker}
+        />
+      ) : null}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  picker: { alignSelf: 'center' },
+})
