@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlmodel import Session, col, func, select
 
 from tallyport.errors import NotFoundError
-from tallyport.imports.parsing.values import ParsedTable
+from tallyport.imports.parsing.table import ParsedTable
 from tallyport.imports.rejected_rows import delete_rejected_rows
 from tallyport.imports.schemas import ImportBatchResponse
 from tallyport.models.imports import BatchStatus, ImportBatch
@@ -41,9 +41,9 @@ def list_import_batches(
     return Page[ImportBatchResponse].from_items(items, total_count=total_count, page=page)
 
 
-def count_valid_rows(batch: ImportBatch, parsed: ParsedTable) -> None:
+def update_batch_summary(batch: ImportBatch, parsed: ParsedTable) -> None:
     """Add the valid rows of `parsed` to the row count and the date range of `batch`."""
-    dates = [*parsed.list_valid_dates(), *filter(None, (batch.start_date, batch.end_date))]
+    dates = [*parsed.count_rows_by_date(), *filter(None, (batch.start_date, batch.end_date))]
     batch.rows_ok += parsed.valid_row_count
     batch.start_date = min(dates, default=None)
     batch.end_date = max(dates, default=None)

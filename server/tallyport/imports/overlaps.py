@@ -8,8 +8,9 @@ from sqlmodel import Session, col, select
 from sqlmodel.sql.expression import Select
 
 from tallyport.enums import Direction, Source
+from tallyport.imports.parsing.dates import get_local_date
 from tallyport.imports.parsing.duplicates import TRADE_KEY_COLUMNS
-from tallyport.imports.parsing.values import ParsedTable
+from tallyport.imports.parsing.table import ParsedTable
 from tallyport.imports.schemas import SourceOverlap
 from tallyport.models.aggregates import CategoryAggregate
 from tallyport.models.imports import BatchStatus, ImportBatch, ImportType
@@ -28,7 +29,7 @@ def find_source_overlaps(
     session: Session, *, zone: Zone, batch: ImportBatch, parsed: ParsedTable
 ) -> list[SourceOverlap]:
     row_counts: Counter[DailyKey] = Counter(
-        (timestamp.local_date, direction, source, category)
+        (date.fromisoformat(get_local_date(timestamp)), direction, source, category)
         for _, timestamp, direction, source, category in parsed.iterate_valid_rows(
             *TRADE_KEY_COLUMNS
         )

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from sqlmodel import Session, col, delete, func, select
 
 from tallyport.bulk_copy import copy_rows
-from tallyport.imports.parsing.values import ParsedTable
+from tallyport.imports.parsing.table import ParsedTable
 from tallyport.imports.schemas import ImportRow
 from tallyport.models.imports import ImportBatch, RejectedRow
 from tallyport.schemas import Page, PageParameters

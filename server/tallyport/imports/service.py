@@ -3,7 +3,6 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import TypeAdapter
 from sqlmodel import Session
 
 from tallyport.body_limit import MAX_UPLOAD_BYTES
@@ -14,17 +13,17 @@ from tallyport.imports.errors import BatchDeletedError, NoValidRowsError, Previe
 from tallyport.imports.parsing.columns import TABLE_SCHEMAS
 from tallyport.imports.parsing.decoding import Encoding, decode_content, detect_encoding
 from tallyport.imports.parsing.reader import read_table
-from tallyport.imports.parsing.table import Table
-from tallyport.imports.parsing.values import ParsedTable, parse_table
+from tallyport.imports.parsing.table import ParsedTable
+from tallyport.imports.parsing.values import parse_table
 from tallyport.imports.previews import build_preview
 from tallyport.imports.rejected_rows import append_rejected_rows, delete_rejected_rows
 from tallyport.imports.schemas import ImportBatchResponse, ImportPreview
+from tallyport.imports.staging import pop_staged_table, stage_table
 from tallyport.imports.stores.registry import RECORD_STORES
-from tallyport.models.imports import BatchStatus, ImportBatch, ImportType, StagedTable
+from tallyport.models.imports import BatchStatus, ImportBatch, ImportType
 from tallyport.models.zones import Zone
 
 MAX_FILE_NAME_LENGTH = 255
-TABLE_ADAPTER = TypeAdapter(Table)
 
 
 def preview_import(
@@ -41,6 +40,9 @@ def preview_import(
     _check_upload(file_name, content)
     encoding = encoding or detect_encoding(content)
     table = read_table(decode_content(content, encoding), import_type)
+    parsed = parse_table(
+        table, TABLE_SCHEMAS[import_type], time_zone=zone.time_zone, currency=zone.currency
+    )
     batch = ImportBatch(
         zone_id=zone.id,
         type=import_type,
@@ -50,11 +52,11 @@ def preview_import(
         created_at=now,
         notation_json=table.notation.model_dump_json(),
     )
-    parsed = _validate_table(session, zone=zone, batch=batch, table=table)
     batches.delete_expired_previews(session, now=now)
     session.add(batch)
     session.flush()
-    session.add(StagedTable(batch_id=batch.id, table_json=TABLE_ADAPTER.dump_json(table)))
+    stage_table(session, batch_id=batch.id, parsed=parsed)
+    _check_duplicates(session, batch=batch, parsed=parsed)
     return build_preview(session, zone=zone, batch=batch, parsed=parsed, encoding=encoding)
 
 
@@ -95,30 +97,22 @@ def _check_upload(file_name: str, content: bytes) -> None:
 def _commit_preview(session: Session, *, zone: Zone, batch: ImportBatch, now: datetime) -> None:
     if now >= batch.created_at + batches.PREVIEW_LIFETIME:
         raise PreviewExpiredError(f"The preview with id={batch.id} has expired")
-    staged_table = session.get_one(StagedTable, batch.id)
-    table = TABLE_ADAPTER.validate_json(staged_table.table_json)
-    # The zone's records, currency and time zone may have changed since the preview.
-    parsed = _validate_table(session, zone=zone, batch=batch, table=table)
+    parsed = pop_staged_table(session, batch_id=batch.id)
+    if (parsed.time_zone, parsed.currency) != (zone.time_zone, zone.currency):
+        raise PreviewExpiredError("The zone's timeZone or currency has changed since the preview")
+    _check_duplicates(session, batch=batch, parsed=parsed)
     if not parsed.valid_row_count:
         raise NoValidRowsError(f"The batch with id={batch.id} has no valid row")
     RECORD_STORES[batch.type].insert_rows(session, batch=batch, parsed=parsed)
-    session.delete(staged_table)
     batch.status = BatchStatus.COMMITTED
     batch.committed_at = now
 
 
-def _validate_table(
-    session: Session, *, zone: Zone, batch: ImportBatch, table: Table
-) -> ParsedTable:
-    """Validate `table`, and replace the counts, dates and rejected rows of `batch`."""
-    parsed = parse_table(
-        table, TABLE_SCHEMAS[batch.type], time_zone=zone.time_zone, currency=zone.currency
-    )
+def _check_duplicates(session: Session, *, batch: ImportBatch, parsed: ParsedTable) -> None:
+    """Reject the current duplicates, and replace the summary and rejected rows of `batch`."""
     RECORD_STORES[batch.type].reject_duplicates(session, batch=batch, parsed=parsed)
-
     batch.rows_ok = batch.rows_rejected = 0
     batch.start_date = batch.end_date = None
-    batches.count_valid_rows(batch, parsed)
+    batches.update_batch_summary(batch, parsed)
     delete_rejected_rows(session, batch=batch)
     append_rejected_rows(session, batch=batch, parsed=parsed, indexes=sorted(parsed.rejections))
-    return parsed

@@ -7,12 +7,12 @@ from sqlmodel import Session, select
 
 from tallyport.database import lock_zone
 from tallyport.enums import AgeBand, Source
-from tallyport.imports.batches import count_valid_rows
+from tallyport.imports.batches import update_batch_summary
 from tallyport.imports.parsing.columns import TABLE_SCHEMAS, Column
 from tallyport.imports.parsing.grid import MAX_ROW_COUNT
 from tallyport.imports.parsing.rejections import Cause, Rejection
-from tallyport.imports.parsing.table import Table
-from tallyport.imports.parsing.values import ParsedTable, parse_table
+from tallyport.imports.parsing.table import ParsedTable, Table
+from tallyport.imports.parsing.values import parse_table
 from tallyport.imports.rejected_rows import append_rejected_rows
 from tallyport.imports.stores import trade
 from tallyport.ingest.schemas import IngestRecord, IngestResult, RejectedRecord
@@ -31,7 +31,7 @@ def ingest_records(
     trade.reject_duplicates(session, batch=batch, parsed=parsed)
     if parsed.valid_row_count:
         trade.insert_rows(session, batch=batch, parsed=parsed)
-        count_valid_rows(batch, parsed)
+        update_batch_summary(batch, parsed)
     _store_rejected_records(session, batch=batch, parsed=parsed)
 
     has_rows = batch.rows_ok + batch.rows_rejected > 0

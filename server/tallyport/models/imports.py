@@ -67,7 +67,7 @@ class StagedTable(SQLModel, table=True):
     __tablename__ = "staged_tables"
 
     batch_id: UUID = Field(foreign_key="import_batches.id", ondelete="CASCADE", primary_key=True)
-    table_json: bytes
+    compressed_json: bytes
 
 
 class RejectedRow(SQLModel, table=True):

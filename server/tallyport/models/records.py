@@ -4,7 +4,7 @@ from datetime import date, datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Index, SmallInteger, text
+from sqlalchemy import BigInteger, Index, SmallInteger, String, text
 from sqlmodel import Field, SQLModel
 
 from tallyport.enums import AgeBand, Direction, Scope, Source
@@ -30,7 +30,7 @@ class TradeRecord(SQLModel, table=True):
     id: int | None = Field(default=None, primary_key=True, sa_type=BigInteger)
     zone_id: UUID
     batch_id: UUID = Field(index=True)
-    record_id: str | None = None
+    record_id: str | None = Field(default=None, sa_type=String(collation="C"))
     occurred_at: datetime
     local_date: date
     local_hour: int | None = Field(sa_type=SmallInteger)

@@ -2,7 +2,6 @@
 
 from collections.abc import Mapping
 from dataclasses import dataclass
-from decimal import Decimal
 from enum import StrEnum
 
 from tallyport.enums import AgeBand, Direction, Source
@@ -43,7 +42,7 @@ NUMBER_COLUMNS = (*METRIC_COLUMNS, Column.VALUE)
 class TableSchema:
     required_columns: tuple[Column, ...]
     optional_columns: tuple[Column, ...]
-    defaults: Mapping[Column, object]
+    defaults: Mapping[Column, str | None]
     """The value of an absent column or a blank cell. Any other blank cell is rejected."""
 
     @property
@@ -83,8 +82,8 @@ TABLE_SCHEMAS = {
             Column.SOURCE: Source.MALL,
             Column.BUYER_AGE_BAND: AgeBand.UNKNOWN,
             Column.DIRECTION: Direction.IMPORT,
-            Column.FREIGHT_KG: Decimal(0),
-            Column.TAX_PAID: Decimal(0),
+            Column.FREIGHT_KG: "0",
+            Column.TAX_PAID: "0",
             Column.RECORD_ID: None,
         },
     ),

@@ -3,7 +3,6 @@
 import calendar
 import re
 from datetime import UTC, date, datetime
-from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
 from tallyport.imports.parsing.rejections import Cause, InvalidCellError
@@ -13,7 +12,11 @@ from tallyport.imports.parsing.text import normalize_cell
 TIMESTAMP_YEARS = range(1980, 2100)
 MONTH_YEARS = range(1900, 2100)
 
-ISO_TIMESTAMP_PATTERN = re.compile(r"\d{4}-\d\d-\d\d[T ]\d\d:\d\d:\d\d(Z|[+-]\d\d:[0-5]\d)?")
+ISO_DATE_LENGTH = len("2026-03-01")
+ISO_HOUR_SLICE = slice(len("2026-03-01T"), len("2026-03-01T09"))
+ISO_TIMESTAMP_PATTERN = re.compile(
+    r"\d{4}-\d\d-\d\d[T ]\d\d:\d\d:\d\d(Z|[+-]\d\d:[0-5]\d)?", re.ASCII
+)
 COMPACT_TIMESTAMP_PATTERN = re.compile(r"(\d{4})(\d\d)(\d\d)(?:[t ]?(\d\d)(\d\d)(\d\d)?)?(?!\d)")
 TIMESTAMP_PATTERN = re.compile(
     r"(?P<year>\d{4}) ?[-/.年] ?(?P<month>\d\d?) ?[-/.月] ?(?P<day>\d\d?)(?!\d)( ?[日号])?"
@@ -30,37 +33,43 @@ MONTH_PATTERN = re.compile(
 YEAR_LAST_DATE_PATTERN = re.compile(r"0?(\d\d?)[-/.]0?(\d\d?)[-/.](\d{4})")
 
 
-class Timestamp(NamedTuple):
-    instant: datetime
-    """In UTC. A date without a time is the start of its zone-local day."""
-    local_date: date
-    local_hour: int | None
-    """None for a date without a time."""
+def parse_timestamp(cell: str, time_zone: ZoneInfo) -> str:
+    """Return an ISO date or, if `cell` has a time, an ISO timestamp in `time_zone`.
 
-
-def parse_timestamp(cell: str, time_zone: ZoneInfo) -> Timestamp:
-    """Parse a date with an optional time, which is in `time_zone` unless it has an offset.
-
-    A time that occurs twice as daylight saving time ends is read as its first occurrence. Both
-    have the same date and hour, so no figure depends on the choice.
+    A time without an offset is in `time_zone`. If it occurs twice as daylight saving time ends,
+    it is the first occurrence: both have the same date and hour, so no figure depends on it.
     """
     iso_text = cell if ISO_TIMESTAMP_PATTERN.fullmatch(cell) else _convert_to_iso(cell)
     written_time = _parse_iso_text(iso_text, TIMESTAMP_YEARS)
+    if len(iso_text) == ISO_DATE_LENGTH:
+        return iso_text
     if written_time.tzinfo:
-        local_time = written_time.astimezone(time_zone)
-        return Timestamp(written_time.astimezone(UTC), local_time.date(), local_time.hour)
-
-    local_date = written_time.date()
-    instant = datetime.combine(local_date, written_time.time(), time_zone).astimezone(UTC)
-    if ":" not in iso_text:
-        return Timestamp(instant, local_date, None)
-    if instant.astimezone(time_zone).time() != written_time.time():
+        return written_time.astimezone(time_zone).isoformat()
+    local_time = datetime.combine(written_time, written_time.time(), time_zone)
+    if local_time.astimezone(UTC).astimezone(time_zone) != local_time:
         raise InvalidCellError(Cause.NONEXISTENT_TIME)
-    return Timestamp(instant, local_date, written_time.hour)
+    return local_time.isoformat()
 
 
-def parse_month(cell: str) -> date:
-    """Return the first day of a month that is written as such, or as its first or last day."""
+def get_local_date(timestamp: str) -> str:
+    """Return the ISO date of a result of `parse_timestamp`."""
+    return timestamp[:ISO_DATE_LENGTH]
+
+
+def get_local_hour(timestamp: str) -> str | None:
+    """Return the hour of a result of `parse_timestamp`, or None if it has no time."""
+    return timestamp[ISO_HOUR_SLICE] or None
+
+
+def get_instant(timestamp: str, time_zone: str) -> str:
+    """Return a result of `parse_timestamp` with a time: the start of the day, if it has none."""
+    if len(timestamp) > ISO_DATE_LENGTH:
+        return timestamp
+    return datetime.fromisoformat(timestamp).replace(tzinfo=ZoneInfo(time_zone)).isoformat()
+
+
+def parse_month(cell: str) -> str:
+    """Return YYYY-MM for a month that is written as such, or as its first or last day."""
     match = MONTH_PATTERN.fullmatch(normalize_cell(cell))
     try:
         iso_text = f"{match[1]}-{match[2]:0>2}-01" if match else _convert_to_iso(cell)
@@ -71,7 +80,12 @@ def parse_month(cell: str) -> date:
         raise
     if day.day not in (1, calendar.monthrange(day.year, day.month)[1]):
         raise InvalidCellError(Cause.INVALID_MONTH)
-    return day.replace(day=1)
+    return f"{day:%Y-%m}"
+
+
+def get_first_day(month: str) -> date:
+    """Return the first day of a result of `parse_month`."""
+    return date.fromisoformat(f"{month}-01")
 
 
 def rewrite_first_days(cells: list[str]) -> list[str]:

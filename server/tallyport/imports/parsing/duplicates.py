@@ -3,8 +3,9 @@
 from collections.abc import Hashable
 
 from tallyport.imports.parsing.columns import Column
+from tallyport.imports.parsing.dates import get_instant
 from tallyport.imports.parsing.rejections import Cause, Rejection
-from tallyport.imports.parsing.values import ParsedTable
+from tallyport.imports.parsing.table import ParsedTable
 
 TRADE_KEY_COLUMNS = (Column.OCCURRED_AT, Column.DIRECTION, Column.SOURCE, Column.CATEGORY)
 COLUMN_BY_DUPLICATE_CAUSE = {
@@ -29,7 +30,7 @@ def reject_repeated_trade_rows(parsed: ParsedTable) -> None:
     index_by_key_without_id: dict[Hashable, int] = {}
     rows = parsed.iterate_valid_rows(*TRADE_KEY_COLUMNS, Column.BUYER_AGE_BAND, Column.RECORD_ID)
     for index, timestamp, direction, source, category, age_band, record_id in rows:
-        key = (timestamp.instant, direction, source, category, age_band)
+        key = (get_instant(timestamp, parsed.time_zone), direction, source, category, age_band)
         conflicting_indexes = index_by_key_without_id if record_id else index_by_key
         if record_id and (source, record_id) in index_by_record_id:
             first_index = index_by_record_id[source, record_id]

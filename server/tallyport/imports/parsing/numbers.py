@@ -19,6 +19,7 @@ MIN_ROUNDED_NUMBER = Decimal(10) ** 8
 POINT = "."
 COMMA = ","
 GROUP_SEPARATORS = {POINT: ", '", COMMA: ". '"}
+PLAIN_PATTERN = re.compile(r"\d{1,15}(?:\.\d{1,15})?", re.ASCII)
 NUMBER_PATTERNS = {
     mark: re.compile(
         rf"[+-]?(?=[{mark}]?\d)(\d*|[1-9]\d{{0,2}}([{separators}]\d{{3}})+)"
@@ -38,54 +39,72 @@ CURRENCY_PATTERN = re.compile(rf"(?:^|(?<=^-))(?:{ANY_CURRENCY}) ?| ?(?:{ANY_CUR
 class NumberFormat:
     allowed_marks: tuple[str, ...]
     """The decimal marks that the file's separator allows."""
-    observed_marks: tuple[str, ...]
-    """The decimal marks of the file's numbers that have only one reading."""
+    mark_if_point: str | None
+    """The decimal mark with which to read 1.234, or None if the file does not show it."""
+    mark_if_comma: str | None
+    """The same for 1,234."""
 
 
 def detect_number_format(cells: Collection[str], separator: str) -> NumberFormat:
-    observed_marks = tuple(
+    """Infer the decimal mark from the separator and the numbers that have only one reading."""
+    observed_marks = [
         mark
         for mark in NUMBER_PATTERNS
         if any(_requires_mark(cell, mark) for cell in cells if mark in cell)
-    )
-    return NumberFormat((POINT,) if separator == COMMA else (POINT, COMMA), observed_marks)
+    ]
+    if separator == COMMA:
+        return NumberFormat((POINT,), POINT, None if COMMA in observed_marks else POINT)
+    only_mark = observed_marks[0] if len(observed_marks) == 1 else None
+    return NumberFormat((POINT, COMMA), only_mark, only_mark)
 
 
-def parse_number(cell: str, number_format: NumberFormat, scale: Decimal = Decimal(1)) -> Decimal:
-    text = normalize_cell(cell)
-    mark = _select_decimal_mark(text, number_format)
-    number = Decimal(text.translate(TRANSLATIONS[mark]))
-    if "e+" in text and abs(number) >= MIN_ROUNDED_NUMBER and _has_omitted_digits(number):
-        raise InvalidCellError(Cause.ROUNDED_NUMBER)
-    number = DECIMAL_CONTEXT.multiply(number, scale)
-    if abs(number) >= NUMBER_LIMIT or len(text) > MAX_NUMBER_LENGTH:
-        raise InvalidCellError(Cause.NUMBER_TOO_LARGE)
-    return number
+@dataclass(frozen=True)
+class NumberParser:
+    number_format: NumberFormat
+    scale: Decimal = Decimal(1)
+    currency: str | None = None
+    """The currency whose symbol a cell may have, or None if the column is not money."""
+    allows_negative: bool = False
+
+    def parse_decimal(self, cell: str) -> str:
+        """Return the scaled number with a decimal point, and without grouping or an exponent."""
+        is_plain = self.number_format.mark_if_point == POINT and PLAIN_PATTERN.fullmatch(cell)
+        return cell if is_plain and self.scale == 1 else f"{self._parse_scaled_number(cell):f}"
+
+    def parse_count(self, cell: str) -> str:
+        number = self._parse_scaled_number(cell)
+        if number >= COUNT_LIMIT:
+            raise InvalidCellError(Cause.NUMBER_TOO_LARGE)
+        if number != int(number):
+            raise InvalidCellError(Cause.FRACTIONAL_COUNT)
+        return str(int(number))
+
+    def _parse_scaled_number(self, cell: str) -> Decimal:
+        number = DECIMAL_CONTEXT.multiply(self._parse_formatted_number(cell), self.scale)
+        if number < 0 and not self.allows_negative:
+            raise InvalidCellError(Cause.NEGATIVE_NUMBER)
+        if abs(number) >= NUMBER_LIMIT:
+            raise InvalidCellError(Cause.NUMBER_TOO_LARGE)
+        return number
+
+    def _parse_formatted_number(self, cell: str) -> Decimal:
+        text = normalize_cell(cell)
+        if self.currency:
+            text = _remove_currency_symbol(text, self.currency)
+        mark = _select_decimal_mark(text, self.number_format)
+        if len(text) > MAX_NUMBER_LENGTH:
+            raise InvalidCellError(Cause.NUMBER_TOO_LARGE)
+        number = Decimal(text.translate(TRANSLATIONS[mark]))
+        if "e+" in text and abs(number) >= MIN_ROUNDED_NUMBER and _has_omitted_digits(number):
+            raise InvalidCellError(Cause.ROUNDED_NUMBER)
+        return number
 
 
-def parse_quantity(cell: str, number_format: NumberFormat, scale: Decimal) -> Decimal:
-    number = parse_number(cell, number_format, scale)
-    if number < 0:
-        raise InvalidCellError(Cause.NEGATIVE_NUMBER)
-    return number
-
-
-def parse_count(cell: str, number_format: NumberFormat, scale: Decimal) -> int:
-    number = parse_quantity(cell, number_format, scale)
-    if number >= COUNT_LIMIT:
-        raise InvalidCellError(Cause.NUMBER_TOO_LARGE)
-    if number != int(number):
-        raise InvalidCellError(Cause.FRACTIONAL_COUNT)
-    return int(number)
-
-
-def parse_money(cell: str, number_format: NumberFormat, scale: Decimal, currency: str) -> Decimal:
-    text = normalize_cell(cell)
-    if words := CURRENCY_PATTERN.findall(text):
-        if any(word.strip() not in list_currency_words(currency) for word in words):
+def _remove_currency_symbol(text: str, currency: str) -> str:
+    for word in CURRENCY_PATTERN.findall(text):
+        if word.strip() not in list_currency_words(currency):
             raise InvalidCellError(Cause.CURRENCY_MISMATCH)
-        text = CURRENCY_PATTERN.sub("", text)
-    return parse_quantity(text, number_format, scale)
+    return CURRENCY_PATTERN.sub("", text)
 
 
 def _list_possible_marks(text: str) -> list[str]:
@@ -98,21 +117,14 @@ def _requires_mark(cell: str, mark: str) -> bool:
 
 def _select_decimal_mark(text: str, number_format: NumberFormat) -> str:
     marks = _list_possible_marks(text)
-    if len(marks) > 1 and (POINT in text or COMMA in text):
-        return _resolve_ambiguous_mark(text, number_format)
     if not marks or marks[0] not in number_format.allowed_marks:
         raise InvalidCellError(Cause.INVALID_NUMBER)
-    return marks[0]
-
-
-def _resolve_ambiguous_mark(text: str, number_format: NumberFormat) -> str:
-    """Return the decimal mark of a number such as 1.234 or 1,234, from the rest of the file."""
-    if COMMA not in number_format.allowed_marks:
-        if POINT in text or COMMA not in number_format.observed_marks:
-            return POINT
-    elif len(number_format.observed_marks) == 1:
-        return number_format.observed_marks[0]
-    raise InvalidCellError(Cause.AMBIGUOUS_NUMBER)
+    if len(marks) == 1 or (POINT not in text and COMMA not in text):
+        return marks[0]
+    mark = number_format.mark_if_point if POINT in text else number_format.mark_if_comma
+    if mark is None:
+        raise InvalidCellError(Cause.AMBIGUOUS_NUMBER)
+    return mark
 
 
 def _has_omitted_digits(number: Decimal) -> bool:

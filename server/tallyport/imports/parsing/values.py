@@ -1,63 +1,31 @@
-"""Parses the cells of a table into typed values, and records why rows are rejected."""
+"""Parses the cells of a table into normalized values, and records why rows are rejected."""
 
-from collections.abc import Callable, Iterator
-from dataclasses import dataclass, field
-from datetime import date
+from collections.abc import Callable
 from functools import partial
-from itertools import chain, count
-from typing import Any
+from itertools import chain
 from zoneinfo import ZoneInfo
 
 from tallyport.enums import AgeBand
-from tallyport.imports.parsing import aliases, dates, numbers, text
-from tallyport.imports.parsing.columns import METRIC_COLUMNS, NUMBER_COLUMNS, Column, TableSchema
+from tallyport.imports.parsing import aliases, dates, text
+from tallyport.imports.parsing.columns import NUMBER_COLUMNS, Column, TableSchema
+from tallyport.imports.parsing.numbers import NumberParser, detect_number_format
 from tallyport.imports.parsing.rejections import Cause, InvalidCellError, Rejection
-from tallyport.imports.parsing.table import Table
-from tallyport.imports.parsing.units import get_unit_scale
+from tallyport.imports.parsing.table import ParsedTable, Table
+from tallyport.imports.parsing.units import MONEY_COLUMNS, get_unit_scale
 
-CellParser = Callable[[str], object]
-
-
-@dataclass
-class ParsedTable:
-    table: Table
-    values: dict[Column, list[Any]] = field(default_factory=dict)
-    """By column and row index, the value of each cell, or None if the cell is invalid."""
-    rejections: dict[int, list[Rejection]] = field(default_factory=dict)
-    """By row index. A row that is absent here is valid."""
-
-    @property
-    def valid_row_count(self) -> int:
-        return len(self.table.lines) - len(self.rejections)
-
-    def reject_row(self, index: int, rejection: Rejection) -> None:
-        self.rejections.setdefault(index, []).append(rejection)
-
-    def iterate_valid_rows(self, *columns: Column) -> Iterator[tuple[Any, ...]]:
-        """Yield the index of each valid row, followed by its values in `columns`."""
-        rows = zip(count(), *(self.values[column] for column in columns), strict=False)
-        return (row for row in rows if row[0] not in self.rejections)
-
-    def list_valid_values(self, column: Column) -> list[Any]:
-        values = self.values[column]
-        return [value for index, value in enumerate(values) if index not in self.rejections]
-
-    def list_valid_dates(self) -> list[date]:
-        """Return the zone-local date, or the first day of the month, of each valid row."""
-        if Column.MONTH in self.values:
-            return self.list_valid_values(Column.MONTH)
-        return [timestamp.local_date for timestamp in self.list_valid_values(Column.OCCURRED_AT)]
+CellParser = Callable[[str], str]
 
 
 def parse_table(table: Table, schema: TableSchema, *, time_zone: str, currency: str) -> ParsedTable:
-    parsed = ParsedTable(table)
-    parsers = _build_cell_parsers(table, ZoneInfo(time_zone), currency)
+    parsed = ParsedTable(table, time_zone, currency, validity_mask=[True] * len(table.lines))
+    parsers = _build_text_parsers(ZoneInfo(time_zone)) | _build_number_parsers(table, currency)
     for column, default in schema.defaults.items():
         parsed.values[column] = [default] * len(table.lines)
     for column in table.cells:
         _parse_column(parsed, column, parsers[column], schema)
     for index, cause in table.row_causes.items():
-        parsed.rejections[index] = [Rejection(cause=cause)]
+        parsed.rejections.pop(index, None)
+        parsed.reject_row(index, Rejection(cause=cause))
     return parsed
 
 
@@ -66,7 +34,7 @@ def _parse_column(
 ) -> None:
     """Parse each distinct cell of `column` once."""
     cells = parsed.table.cells[column]
-    values: dict[str, object] = {}
+    values: dict[str, str | None] = {}
     rejections: dict[str, Rejection] = {}
     for cell in dict.fromkeys(cells):
         try:
@@ -82,22 +50,13 @@ def _parse_column(
                 parsed.reject_row(index, rejections[cell])
 
 
-def _get_default(schema: TableSchema, column: Column) -> object:
+def _get_default(schema: TableSchema, column: Column) -> str | None:
     if column not in schema.defaults:
         raise InvalidCellError(Cause.BLANK_VALUE)
     return schema.defaults[column]
 
 
-def _build_cell_parsers(
-    table: Table, time_zone: ZoneInfo, currency: str
-) -> dict[Column, CellParser]:
-    number_cells = set(chain(*(table.cells.get(column, ()) for column in NUMBER_COLUMNS)))
-    number_format = numbers.detect_number_format(number_cells, table.notation.separator)
-    scales = {
-        column: get_unit_scale(table.notation.units.get(column, ""), column, currency)
-        for column in METRIC_COLUMNS
-    }
-    parse_money = partial(numbers.parse_money, number_format=number_format, currency=currency)
+def _build_text_parsers(time_zone: ZoneInfo) -> dict[Column, CellParser]:
     parse_series_text = partial(text.parse_name, max_length=text.MAX_SERIES_TEXT_LENGTH)
     return {
         Column.OCCURRED_AT: partial(dates.parse_timestamp, time_zone=time_zone),
@@ -105,21 +64,29 @@ def _build_cell_parsers(
         Column.SCOPE: partial(text.parse_keyword, keywords=aliases.SCOPE_KEYWORDS),
         Column.DIRECTION: partial(text.parse_keyword, keywords=aliases.DIRECTION_KEYWORDS),
         Column.SOURCE: partial(text.parse_keyword, keywords=aliases.SOURCE_KEYWORDS),
-        Column.ORDER_COUNT: partial(
-            numbers.parse_count, number_format=number_format, scale=scales[Column.ORDER_COUNT]
-        ),
-        Column.GOODS_VALUE: partial(parse_money, scale=scales[Column.GOODS_VALUE]),
-        Column.FREIGHT_KG: partial(
-            numbers.parse_quantity, number_format=number_format, scale=scales[Column.FREIGHT_KG]
-        ),
-        Column.TAX_PAID: partial(parse_money, scale=scales[Column.TAX_PAID]),
         Column.CATEGORY: partial(text.parse_name, max_length=text.MAX_CATEGORY_LENGTH),
         Column.BUYER_AGE_BAND: _parse_age_band,
         Column.RECORD_ID: text.parse_record_id,
         Column.SERIES_CODE: parse_series_text,
-        Column.VALUE: partial(numbers.parse_number, number_format=number_format),
         Column.LABEL: parse_series_text,
         Column.PROVIDER: parse_series_text,
+    }
+
+
+def _build_number_parsers(table: Table, currency: str) -> dict[Column, CellParser]:
+    cells = list(chain(*(table.cells.get(column, ()) for column in NUMBER_COLUMNS)))
+    number_format = detect_number_format(cells, table.notation.separator)
+
+    def build_parser(column: Column) -> NumberParser:
+        scale = get_unit_scale(table.notation.units.get(column, ""), column, currency)
+        return NumberParser(number_format, scale, currency if column in MONEY_COLUMNS else None)
+
+    return {
+        Column.ORDER_COUNT: build_parser(Column.ORDER_COUNT).parse_count,
+        Column.GOODS_VALUE: build_parser(Column.GOODS_VALUE).parse_decimal,
+        Column.FREIGHT_KG: build_parser(Column.FREIGHT_KG).parse_decimal,
+        Column.TAX_PAID: build_parser(Column.TAX_PAID).parse_decimal,
+        Column.VALUE: NumberParser(number_format, allows_negative=True).parse_decimal,
     }
 
 

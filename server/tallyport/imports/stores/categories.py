@@ -7,8 +7,8 @@ from sqlmodel import Session, col, delete, select
 
 from tallyport.bulk_copy import copy_rows
 from tallyport.imports.parsing.columns import Column
+from tallyport.imports.parsing.table import ParsedTable
 from tallyport.imports.parsing.text import build_name_key
-from tallyport.imports.parsing.values import ParsedTable
 from tallyport.models.aggregates import CategoryAgeBandAggregate
 from tallyport.models.records import Category
 
@@ -19,7 +19,7 @@ def unify_category_spelling(session: Session, *, zone_id: UUID, parsed: ParsedTa
     name_by_key = _read_category_names(session, zone_id=zone_id, keys=key_by_name.values())
     spellings = {name: name_by_key.setdefault(key, name) for name, key in key_by_name.items()}
     names = parsed.values[Column.CATEGORY]
-    parsed.values[Column.CATEGORY] = [spellings.get(name, name) for name in names]
+    parsed.values[Column.CATEGORY] = [name and spellings.get(name, name) for name in names]
 
 
 def list_new_categories(session: Session, *, zone_id: UUID, parsed: ParsedTable) -> list[str]:
@@ -41,7 +41,7 @@ def add_categories(session: Session, *, zone_id: UUID, parsed: ParsedTable) -> N
 def delete_unused_categories(session: Session, *, zone_id: UUID) -> None:
     # A scalar subquery stops at a category's first aggregate, where NOT EXISTS may scan them all.
     first_use = (
-        select(CategoryAgeBandAggregate.local_date)
+        select(col(CategoryAgeBandAggregate.local_date))
         .where(
             CategoryAgeBandAggregate.zone_id == zone_id,
             CategoryAgeBandAggregate.category == Category.name,

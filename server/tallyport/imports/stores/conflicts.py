@@ -6,7 +6,7 @@ from sqlmodel import Session, col, select
 
 from tallyport.imports.parsing.duplicates import COLUMN_BY_DUPLICATE_CAUSE
 from tallyport.imports.parsing.rejections import Cause, Rejection
-from tallyport.imports.parsing.values import ParsedTable
+from tallyport.imports.parsing.table import ParsedTable
 from tallyport.models.imports import ImportBatch
 
 

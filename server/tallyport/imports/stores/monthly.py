@@ -4,9 +4,10 @@ from sqlmodel import Session, col, delete, select
 
 from tallyport.bulk_copy import copy_rows
 from tallyport.imports.parsing.columns import METRIC_COLUMNS, Column
+from tallyport.imports.parsing.dates import get_first_day
 from tallyport.imports.parsing.duplicates import reject_repeated_months
 from tallyport.imports.parsing.rejections import Cause
-from tallyport.imports.parsing.values import ParsedTable
+from tallyport.imports.parsing.table import ParsedTable
 from tallyport.imports.stores.conflicts import reject_conflicting_rows
 from tallyport.models.imports import ImportBatch
 from tallyport.models.records import MonthlyRecord
@@ -22,7 +23,7 @@ def reject_duplicates(session: Session, *, batch: ImportBatch, parsed: ParsedTab
     conflicts = {
         index: batch_id
         for index, month, scope, direction in parsed.iterate_valid_rows(*KEY_COLUMNS)
-        if (batch_id := batch_ids.get((month, scope, direction)))
+        if (batch_id := batch_ids.get((get_first_day(month), scope, direction)))
     }
     reject_conflicting_rows(
         session, parsed=parsed, batch_id_by_index=conflicts, cause=Cause.DUPLICATE_MONTH
@@ -35,7 +36,9 @@ def insert_rows(session: Session, *, batch: ImportBatch, parsed: ParsedTable) ->
         session,
         table=MonthlyRecord,
         columns=["zone_id", "batch_id", *(column.field_name for column in STORED_COLUMNS)],
-        rows=((batch.zone_id, batch.id, *values) for _, *values in rows),
+        rows=(
+            (batch.zone_id, batch.id, get_first_day(month), *values) for _, month, *values in rows
+        ),
     )
 
 

@@ -4,7 +4,7 @@ from typing import Protocol
 
 from sqlmodel import Session
 
-from tallyport.imports.parsing.values import ParsedTable
+from tallyport.imports.parsing.table import ParsedTable
 from tallyport.imports.stores import monthly, series, trade
 from tallyport.models.imports import ImportBatch, ImportType
 

@@ -1,11 +1,14 @@
 """Stores the rows of an external series file as points."""
 
+from decimal import Decimal
+
 from sqlmodel import Session
 
 from tallyport.external_series.storage import PointRow, delete_batch_points, store_batch_points
 from tallyport.imports.parsing.columns import Column
+from tallyport.imports.parsing.dates import get_first_day
 from tallyport.imports.parsing.duplicates import reject_repeated_months
-from tallyport.imports.parsing.values import ParsedTable
+from tallyport.imports.parsing.table import ParsedTable
 from tallyport.models.imports import ImportBatch
 
 
@@ -18,7 +21,10 @@ def insert_rows(session: Session, *, batch: ImportBatch, parsed: ParsedTable) ->
     rows = parsed.iterate_valid_rows(
         Column.SERIES_CODE, Column.MONTH, Column.VALUE, Column.LABEL, Column.PROVIDER
     )
-    points = (PointRow(*values) for _, *values in rows)
+    points = (
+        PointRow(code, get_first_day(month), Decimal(value), label, provider)
+        for _, code, month, value, label, provider in rows
+    )
     store_batch_points(
         session, zone_id=batch.zone_id, batch_id=batch.id, points=points, now=batch.created_at
     )

@@ -1,12 +1,15 @@
 """Stores trade and category sales rows as trade records, and keeps their aggregates current."""
 
+from collections.abc import Iterator
+
 from sqlmodel import Session, col, delete, select
 
 from tallyport.analytics.aggregation import refresh_aggregates
 from tallyport.bulk_copy import copy_rows
 from tallyport.imports.parsing.columns import METRIC_COLUMNS, Column
+from tallyport.imports.parsing.dates import get_instant, get_local_date, get_local_hour
 from tallyport.imports.parsing.duplicates import reject_repeated_trade_rows
-from tallyport.imports.parsing.values import ParsedTable
+from tallyport.imports.parsing.table import ParsedTable
 from tallyport.imports.stores.categories import (
     add_categories,
     delete_unused_categories,
@@ -16,7 +19,7 @@ from tallyport.imports.stores.trade_duplicates import reject_stored_keys, reject
 from tallyport.models.imports import ImportBatch
 from tallyport.models.records import TradeRecord
 
-TIMESTAMP_FIELD_NAMES = ("occurred_at", "local_date", "local_hour")
+DERIVED_FIELD_NAMES = ("zone_id", "batch_id", "occurred_at", "local_date", "local_hour")
 COPIED_COLUMNS = (
     Column.DIRECTION,
     Column.SOURCE,
@@ -35,17 +38,10 @@ def reject_duplicates(session: Session, *, batch: ImportBatch, parsed: ParsedTab
 
 
 def insert_rows(session: Session, *, batch: ImportBatch, parsed: ParsedTable) -> None:
-    ids = (batch.zone_id, batch.id)
-    field_names = [column.field_name for column in COPIED_COLUMNS]
-    rows = parsed.iterate_valid_rows(Column.OCCURRED_AT, *COPIED_COLUMNS)
-    copy_rows(
-        session,
-        table=TradeRecord,
-        columns=["zone_id", "batch_id", *TIMESTAMP_FIELD_NAMES, *field_names],
-        rows=((*ids, *timestamp, *values) for _, timestamp, *values in rows),
-    )
+    field_names = [*DERIVED_FIELD_NAMES, *(column.field_name for column in COPIED_COLUMNS)]
+    copy_rows(session, table=TradeRecord, columns=field_names, rows=_build_records(batch, parsed))
     add_categories(session, zone_id=batch.zone_id, parsed=parsed)
-    refresh_aggregates(session, zone_id=batch.zone_id, dates=set(parsed.list_valid_dates()))
+    refresh_aggregates(session, zone_id=batch.zone_id, dates=list(parsed.count_rows_by_date()))
 
 
 def delete_rows(session: Session, *, batch: ImportBatch) -> None:
@@ -58,3 +54,11 @@ def delete_rows(session: Session, *, batch: ImportBatch) -> None:
     dates = session.exec(select(deleted_records.c.local_date).distinct()).all()
     refresh_aggregates(session, zone_id=batch.zone_id, dates=dates)
     delete_unused_categories(session, zone_id=batch.zone_id)
+
+
+def _build_records(batch: ImportBatch, parsed: ParsedTable) -> Iterator[tuple[str | None, ...]]:
+    zone_id, batch_id = str(batch.zone_id), str(batch.id)
+    for _, timestamp, *values in parsed.iterate_valid_rows(Column.OCCURRED_AT, *COPIED_COLUMNS):
+        instant = get_instant(timestamp, parsed.time_zone)
+        local_date, local_hour = get_local_date(timestamp), get_local_hour(timestamp)
+        yield zone_id, batch_id, instant, local_date, local_hour, *values
