@@ -48,4 +48,8 @@ export function createState() {
   return { live: { ...createDaySummary(), hours, latestDataDate: '2026-04-11' } }
 }
 
+export function setOrderCount(state, value) {
+  state.live.tiles.find((tile) => tile.metric === 'orderCount').value = value
+}
+
 export const routes = [{ route: 'GET /live', handle: ({ state }) => state.live }]

@@ -38,8 +38,9 @@ function HistoryExplorer({ coverageQuery }) {
   const query = useZoneQuery('history', getHistory, params, { enabled: isWithinLimit })
 
   const refetchAll = () => Promise.all([coverageQuery.refetch(), isWithinLimit && query.refetch()])
+  const hasTable = query.data && (hasValues(query.data) || query.data.hasBlankValue)
   const tableProps = {
-    history: query.data && hasValues(query.data) ? query.data : undefined,
+    history: hasTable ? query.data : undefined,
     filters,
     onRefresh: refetchAll,
   }
