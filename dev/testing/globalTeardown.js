@@ -2,5 +2,5 @@ const { once } = require('node:events')
 
 module.exports = async function stopTestServer() {
   const serverProcess = globalThis.testServerProcess
-  if (serverProcess.kill()) await once(serverProcess, 'exit')
+  if (serverProcess?.kill()) await once(serverProcess, 'exit')
 }

@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/common'
+export { CreateZoneScreen as default } from '@/components/zones/CreateZoneScreen'

@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/common'
+export { LanguageScreen as default } from '@/components/more/LanguageScreen'

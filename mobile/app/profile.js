@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/common'
+export { ProfileScreen as default } from '@/components/more/ProfileScreen'

@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/common'
+export { SetPasswordScreen as default } from '@/components/auth/SetPasswordScreen'

@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/common'
+export { SignInScreen as default } from '@/components/auth/SignInScreen'

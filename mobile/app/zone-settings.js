@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/common'
+export { ZoneSettingsScreen as default } from '@/components/zones/ZoneSettingsScreen'

@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/common'
+export { SwitchZoneScreen as default } from '@/components/zones/SwitchZoneScreen'

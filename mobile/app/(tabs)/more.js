@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/common'
+export { MoreScreen as default } from '@/components/more/MoreScreen'

@@ -15,7 +15,7 @@ export function updateZone({ zoneId, ...body }) {
   return apiClient.patch('/zones', body, { params: { zoneId } })
 }
 
-/** @returns {Promise<{currencies: Schemas['Currency'][], timeZones: Schemas['TimeZone'][]}>} */
+/** @returns {Promise<{currencies: Schemas['CurrencyOption'][], timeZones: Schemas['TimeZoneOption'][]}>} */
 export async function getZoneOptions() {
   const [currencies, timeZones] = await Promise.all([
     apiClient.get('/zones/currencies'),

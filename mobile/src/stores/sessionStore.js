@@ -39,6 +39,7 @@ export function startSession({ tokens, profile }) {
     ...SIGNED_OUT_STATE,
     tokens,
     profile,
+    zoneId: profile.zones[0]?.id ?? null,
     isPasswordOffered: !profile.hasPassword,
   })
 }
