@@ -90,12 +90,6 @@ def upgrade() -> None:
             "zone_id", "local_date", "direction", "source", "category", "buyer_age_band"
         ),
     )
-    op.create_index(
-        "ix_category_age_band_aggregates_category",
-        "category_age_band_aggregates",
-        ["zone_id", "category", "local_date"],
-        unique=False,
-    )
     op.create_table(
         "category_aggregates",
         sa.Column("zone_id", sa.Uuid(), nullable=False),
@@ -888,9 +882,6 @@ def downgrade() -> None:
     op.drop_table("external_points")
     op.drop_table("daily_aggregates")
     op.drop_table("category_aggregates")
-    op.drop_index(
-        "ix_category_age_band_aggregates_category", table_name="category_age_band_aggregates"
-    )
     op.drop_table("category_age_band_aggregates")
     op.drop_table("bundle_versions")
     op.drop_table("age_band_aggregates")
