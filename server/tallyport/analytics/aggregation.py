@@ -26,6 +26,9 @@ from tallyport.models.aggregates import (
 )
 from tallyport.models.records import TradeRecord
 
+# With the default of 4MB, PostgreSQL groups a large batch by sorting it on disk.
+ROLLUP_WORK_MEMORY = "64MB"
+
 DatedTable = type[Aggregate] | type[TradeRecord]
 
 
@@ -72,6 +75,7 @@ MONTH_ROLLUPS = (
 
 def refresh_aggregates(session: Session, *, zone_id: UUID, dates: Collection[date]) -> None:
     """Recompute every aggregate of the zone-local `dates`. The caller holds the zone lock."""
+    session.connection().exec_driver_sql(f"SET LOCAL work_mem = '{ROLLUP_WORK_MEMORY}'")
     for rollup in DAY_ROLLUPS:
         _run_rollup(session, rollup=rollup, zone_id=zone_id, dates=dates)
     months = {Period.from_date(PeriodType.MONTH, day) for day in dates}

@@ -4,7 +4,7 @@ from datetime import date, datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Index, SmallInteger, func
+from sqlalchemy import BigInteger, SmallInteger, func
 from sqlmodel import Field, SQLModel
 
 from tallyport.enums import AgeBand, Direction, Source
@@ -56,12 +56,9 @@ class AgeBandAggregate(Aggregate, table=True):
 
 
 class CategoryAgeBandAggregate(Aggregate, table=True):
-    """The largest aggregate. Screens read it for one category at a time."""
+    """The largest aggregate. Screens read it only for the days of a partly covered month."""
 
     __tablename__ = "category_age_band_aggregates"
-    __table_args__ = (
-        Index("ix_category_age_band_aggregates_category", "zone_id", "category", "local_date"),
-    )
 
     category: str = Field(primary_key=True)
     buyer_age_band: AgeBand = Field(sa_type=create_enum_type(AgeBand), primary_key=True)
