@@ -19,13 +19,15 @@ def summarize_categories(categories: list[Group], total: Group) -> CategorySumma
     """Summarize `categories`, given largest first. `total` is the zone's goods value."""
     category_sum = _sum_groups(categories)
     sold_count = sum(1 for category in categories if category.value)
-    listed_count = min(sold_count, MAX_LISTED_CATEGORIES)
+    # A remainder of one category is listed under its own name.
+    has_remainder = sold_count > MAX_LISTED_CATEGORIES + 1
+    listed_count = MAX_LISTED_CATEGORIES if has_remainder else sold_count
     remainder = build_figure(_sum_groups(categories[listed_count:]), METRIC, category_sum.value)
     declining = list_declining_categories(categories, METRIC)
     return CategorySummary(
         count=sold_count,
         top=build_items(categories, METRIC)[:listed_count],
-        remainder=remainder if sold_count > listed_count else None,
+        remainder=remainder if has_remainder else None,
         top_contribution=_find_top_contribution(categories, total),
         has_previous_period=category_sum.previous.percent is not None,
         declining_count=len(declining),

@@ -57,6 +57,6 @@ def get_report(access: MemberAccess, report_id: UUID, session: DatabaseSession) 
 
 
 @router.delete("/{report_id}", status_code=HTTPStatus.NO_CONTENT)
-def delete_report(access: MemberAccess, report_id: UUID, session: DatabaseSession) -> None:
+def delete_report(access: ReportAuthorAccess, report_id: UUID, session: DatabaseSession) -> None:
     """Delete a report that the member generated."""
     service.delete_report(session, zone=access.zone, member=access.member, report_id=report_id)

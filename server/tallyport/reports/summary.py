@@ -11,7 +11,7 @@ from tallyport.analytics.arithmetic import compute_share_percent
 from tallyport.analytics.comparisons import PeriodFigures, read_period_figures
 from tallyport.analytics.periods import Period, PeriodType
 from tallyport.analytics.selection import Selection
-from tallyport.enums import Metric
+from tallyport.enums import AgeBand, Metric
 from tallyport.models.zones import Zone
 from tallyport.reports.categories import summarize_categories
 from tallyport.reports.coverage import read_coverage
@@ -45,6 +45,7 @@ def read_summary(session: Session, *, zone: Zone, period: Period, today: date) -
         read_groups(session, selection=selection, figures=goods_figures, dimension=dimension)
         for dimension in (Dimension.CATEGORY, Dimension.AGE_BAND)
     )
+    age_bands.sort(key=lambda band: list(AgeBand).index(AgeBand(band.key)))
     return ReportSummary(
         zone_name=zone.name,
         currency=zone.currency,

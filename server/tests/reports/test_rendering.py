@@ -134,11 +134,11 @@ def test_outlook_names_scope_and_metric(client, session, zone, forecast, english
 
 
 def test_user_text_is_escaped(create_client, session):
-    zone = create_zone(session, name="*Zone* #", tax_rate_note="9%\n\n![x](chart:trend) {{ 1 }}")
+    zone = create_zone(session, name="*Zone* #", tax_rate_note="9%\n\n```chart:trend\n{{ 1 }}")
     add_trade_record(session, zone, "2026-03-05", category="<b>A</b> | B")
 
     text = generate_text(create_client(zone))
 
     assert text.startswith("###### \\*Zone\\* \\#\n")
     assert "| \\<b\\>A\\</b\\> \\| B | 100.00 |" in text
-    assert "9% !\\[x\\](chart:trend) {{ 1 }}\n" in text
+    assert "9% \\`\\`\\`chart:trend {{ 1 }}\n" in text

@@ -1,0 +1,62 @@
+import { ChangeBadge, Stack, Table, Text } from '@/components/common'
+import { useIsTablet } from '@/hooks/useIsTablet'
+import { typography } from '@/theme'
+import { estimateTextWidth } from '@/utils/textWidth'
+
+import { isChangeColumn, parseChangePercent } from './reportDocument'
+
+const NAME_COLUMN_WIDTH = 84
+const MIN_COLUMN_WIDTH = 64
+const MAX_PHONE_COLUMN_COUNT = 4
+const VALUE_INDEX = 1
+const DETAIL_INDEX = 2
+
+function estimateColumnWidth({ rows }, columnIndex) {
+  if (columnIndex === 0) return NAME_COLUMN_WIDTH
+  const widths = rows.map((row) => estimateTextWidth(row[columnIndex], typography.small.fontSize))
+  return Math.max(MIN_COLUMN_WIDTH, ...widths)
+}
+
+function StackedCell({ value, detail }) {
+  return (
+    <Stack gap={0}>
+      <Text variant="smallStrong" align="right" isTabular>
+        {value}
+      </Text>
+      <Text variant="caption" align="right" isTabular>
+        {detail}
+      </Text>
+    </Stack>
+  )
+}
+
+/** On a phone, a table of five columns shows the third under the second. */
+export function ReportTable({ table }) {
+  const { header } = table
+  const isStacked = !useIsTablet() && header.length > MAX_PHONE_COLUMN_COUNT
+  const isStackedColumn = (columnIndex) => isStacked && columnIndex === VALUE_INDEX
+
+  function renderCell(text, columnIndex, row) {
+    if (isChangeColumn(table, columnIndex))
+      return <ChangeBadge percent={parseChangePercent(text)} />
+    if (isStackedColumn(columnIndex)) return <StackedCell value={text} detail={row[DETAIL_INDEX]} />
+    return text
+  }
+
+  const columns = header
+    .map((title, index) => ({
+      key: index,
+      title: isStackedColumn(index) ? `${title}\n${header[DETAIL_INDEX]}` : title,
+      flex: estimateColumnWidth(table, index),
+      isStrong: index === VALUE_INDEX,
+    }))
+    .filter(({ key }) => !isStacked || key !== DETAIL_INDEX)
+
+  return (
+    <Table
+      columns={columns}
+      rows={table.rows.map((row, index) => ({ key: index, cells: row.map(renderCell) }))}
+      minWidth={columns.reduce((width, column) => width + column.flex, 0)}
+    />
+  )
+}
