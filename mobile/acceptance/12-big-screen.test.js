@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import { PORTRAIT_EXIT_DELAY_MS } from '@/components/bigScreen/usePresentationMode'
 import { darkColors } from '@/theme'

@@ -22,5 +22,19 @@ module.exports = [
     path,
     prepare: ({ page, t }) => page.getByRole('button', { name: t('terms.filter.metric') }).click(),
   },
+  {
+    name: 'analysis-weak-points',
+    path,
+    prepare: ({ page }) => page.getByTestId('declining-categories').scrollIntoViewIfNeeded(),
+  },
+  {
+    name: 'analysis-running-period',
+    path,
+    async prepare({ page, t }) {
+      await page.getByRole('button', { name: t('terms.filter.period'), exact: true }).click()
+      await page.getByTestId('option-picker').selectOption({ index: 0 })
+      await page.getByRole('button', { name: t('ui.done') }).click()
+    },
+  },
   { name: 'analysis-empty', path, createAccount: () => createSteward() },
 ]

@@ -36,11 +36,11 @@ describe('compact numbers', () => {
     ['1.365', '1.37', '1.37'],
     ['11482', '11,482', '11,482'],
     ['99999.5', '100K', '10万'],
-    ['999500', '1M', '99.95万'],
+    ['999500', '1.00M', '99.95万'],
     ['2335000', '2.34M', '233.5万'],
     ['99999999', '100M', '1亿'],
     ['1320000000', '1.32B', '13.2亿'],
-    ['999999999999', '1T', '1万亿'],
+    ['999999999999', '1.00T', '1万亿'],
     ['-652400', '-652K', '-65.24万'],
   ])('shows %s as %s and %s', (value, expectedEnglish, expectedChinese) => {
     expect(english.formatCompactNumber(value)).toBe(expectedEnglish)
@@ -82,11 +82,11 @@ describe('table columns', () => {
     expect(formatColumn(chinese, 'goodsValue', values)).toEqual(['万元', '12,704.50', '88.00', '—'])
   })
 
-  test('does not scale a small value to zero', () => {
+  test('does not show a small value as zero', () => {
     expect(formatColumn(english, 'orderCount', ['5000000', '3'])).toEqual([
-      'orders',
-      '5,000,000',
-      '3',
+      'thousand orders',
+      '5,000.00',
+      '<0.01',
     ])
   })
 })

@@ -19,6 +19,7 @@ const BASE_SCALE = { divisor: 1, suffix: '', name: '' }
 const CONVENTIONS = {
   en: {
     significantDigits: 3,
+    keepsTrailingZeros: true,
     weightSuffix: ' kg',
     metricUnits: { orderCount: 'orders', freightKg: 'kg' },
     currencyNames: {},
@@ -31,6 +32,7 @@ const CONVENTIONS = {
   },
   zh: {
     significantDigits: 4,
+    keepsTrailingZeros: false,
     weightSuffix: '千克',
     metricUnits: { orderCount: '单', freightKg: '千克' },
     currencyNames: CHINESE_CURRENCY_NAMES,
@@ -79,8 +81,14 @@ export function formatCompactNumber(value, language) {
   const magnitude = Big(value).abs()
   if (magnitude.lt(INTEGER_THRESHOLD)) return formatAmount(value)
   if (magnitude.round().lt(COMPACT_THRESHOLD)) return formatNumber(value, 0)
+  const { significantDigits, keepsTrailingZeros } = CONVENTIONS[language]
   // Rounding precedes the choice of scale, so 99,999,999 becomes 1亿 rather than 10,000万.
-  return formatScaledNumber(Big(value).prec(CONVENTIONS[language].significantDigits), language)
+  const rounded = Big(value).prec(significantDigits)
+  if (!keepsTrailingZeros) return formatScaledNumber(rounded, language)
+  const { divisor, suffix } = findScale(rounded, language)
+  const scaled = rounded.div(divisor)
+  const integerDigitCount = scaled.e + 1
+  return formatNumber(scaled, Math.max(significantDigits - integerDigitCount, 0)) + suffix
 }
 
 function addMetricUnit(numberText, metric, { language, currency }) {
@@ -113,26 +121,34 @@ function formatColumnUnit(metric, scale, locale) {
   return `${CURRENCY_SYMBOLS[locale.currency] ?? unit} ${scale.name}`
 }
 
-/** Returns the largest scale in which every non-zero value keeps two significant digits. */
+function sortAscending(numbers) {
+  return [...numbers].sort((left, right) => left.cmp(right))
+}
+
+/**
+ * Returns the largest scale in which the smallest non-zero value keeps two significant digits,
+ * unless the largest value would then exceed six integer digits.
+ */
 function findColumnScale(values, language) {
-  const magnitudes = values
-    .map((value) => Big(value ?? 0).abs())
-    .filter((magnitude) => magnitude.gt(0))
-    .sort((left, right) => left.cmp(right))
-  if (magnitudes.length === 0 || magnitudes.at(-1).lt(COMPACT_THRESHOLD)) return BASE_SCALE
-  const limit = magnitudes[0].times(10)
-  return findScale(limit.lt(magnitudes.at(-1)) ? limit : magnitudes.at(-1), language)
+  const magnitudes = sortAscending(values.map((value) => Big(value ?? 0).abs()))
+  const largest = magnitudes.at(-1)
+  if (!largest?.gte(COMPACT_THRESHOLD)) return BASE_SCALE
+  const smallest = magnitudes.find((magnitude) => magnitude.gt(0))
+  const [, clampedMagnitude] = sortAscending([largest.div(100), smallest.times(10), largest])
+  return findScale(clampedMagnitude, language)
 }
 
 /** Chooses one unit for all `values` of a table column. */
 export function createColumnFormat(metric, values, locale) {
   const scale = findColumnScale(values, locale.language)
   const fractionDigits = scale === BASE_SCALE && metric === 'orderCount' ? 0 : 2
-  return {
-    unitLabel: formatColumnUnit(metric, scale, locale),
-    formatValue: (value) =>
-      isMissing(value)
-        ? MISSING_VALUE_TEXT
-        : formatNumber(Big(value).div(scale.divisor), fractionDigits),
+
+  function formatValue(value) {
+    if (isMissing(value)) return MISSING_VALUE_TEXT
+    const scaled = Big(value).div(scale.divisor)
+    const roundsToZero = scaled.gt(0) && scaled.round(fractionDigits).eq(0)
+    return roundsToZero ? `<${Big(10).pow(-fractionDigits)}` : formatNumber(scaled, fractionDigits)
   }
+
+  return { unitLabel: formatColumnUnit(metric, scale, locale), formatValue }
 }

@@ -29,7 +29,7 @@ export function AnalysisFilters({ filters, analysis, onChange }) {
         value={filters.dimension}
         onChange={(dimension) => onChange({ dimension })}
       />
-      <FilterBar>
+      <FilterBar isWrapping>
         <FilterPill
           label={t('analysis.periodType')}
           options={buildTermOptions(t, 'periodType', PERIOD_TYPES)}

@@ -38,8 +38,8 @@ describe('with the server', () => {
     await openAnalysis()
     const [firstRow, secondRow] = getBreakdownRows()
 
-    expect(firstRow).toHaveTextContent('=1+1¥3,201▲ 60.0%80.0%')
-    expect(secondRow).toHaveTextContent('Electronics¥800.20▼ 20.0%20.0%')
+    expect(firstRow).toHaveTextContent('=1+1¥3,201▲ 60.0%80.0% share')
+    expect(secondRow).toHaveTextContent('Electronics¥800.20▼ 20.0%20.0% share')
     expect(screen.getByText('1 Mar – 31 Mar 2025 against 1 Feb – 28 Feb 2025')).toBeOnTheScreen()
   })
 

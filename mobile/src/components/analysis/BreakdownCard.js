@@ -29,7 +29,7 @@ export function BreakdownCard({ analysis, filters, selectedCategory, onSelectCat
       label: getItemLabel(item, dimension, { t, formatter }),
       value: item.value,
       valueText: formatValue(metric, item.value),
-      detailText: formatter.formatPercent(item.sharePercent),
+      detailText: t('analysis.share', { percent: formatter.formatPercent(item.sharePercent) }),
       changePercent: item.changePercent,
       color:
         dimension === 'ageBand'

@@ -13,11 +13,12 @@ import { useBigScreenSizes } from './useBigScreenSizes'
 function UpdateStatus({ summary, isStale }) {
   const { t } = useTranslation()
   const { formatTimeWithSeconds, formatWeekdayDate } = useFormatter()
-  const { gap, fontSizes } = useBigScreenSizes()
+  const { isCompact, gap, fontSizes } = useBigScreenSizes()
   const isOnline = useIsOnline()
 
   return (
-    <Row gap={gap}>
+    <Row gap={gap} style={styles.status}>
+      {!isCompact && <PanelText size="body">{t('bigScreen.changeBasis')}</PanelText>}
       {!isOnline && <Badge tone="amber" label={t('ui.offline')} />}
       {isStale ? (
         <Badge tone="amber" label={t('terms.stale')} />
@@ -69,6 +70,7 @@ export function BigScreenHeader({ summary, isStale, onExit }) {
 }
 
 const styles = StyleSheet.create({
+  status: { maxWidth: '100%' },
   zoneName: { flex: 1 },
   exitTouchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', marginVertical: -4 },
   exitButton: { borderColor: darkColors.raisedBorder, borderWidth: 1, borderRadius: radii.pill },

@@ -45,19 +45,13 @@ export function DashboardSkeleton() {
 export function Dashboard({ summary, isStale, isDayOver }) {
   const { t } = useTranslation()
   const { formatShortDate } = useFormatter()
-  const { isCompact } = useBigScreenSizes()
   const dayLabel = isDayOver ? formatShortDate(summary.date) : t('bigScreen.today')
 
   return (
     <>
       <MetricTiles tiles={summary.tiles} dayLabel={dayLabel} isStale={isStale} />
       <PanelGrid sidePanel={<TopCategoriesPanel categories={summary.topCategories} />}>
-        <ZoneLayoutPanel
-          sources={summary.sources}
-          dayLabel={dayLabel}
-          isStale={isStale}
-          style={isCompact && styles.compactZoneLayout}
-        />
+        <ZoneLayoutPanel sources={summary.sources} dayLabel={dayLabel} isStale={isStale} />
         <TrendPanel trend={summary.trend} />
       </PanelGrid>
     </>
@@ -67,6 +61,5 @@ export function Dashboard({ summary, isStale, isDayOver }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  compactZoneLayout: { flex: 0.7 },
   skeletonTiles: { flexDirection: 'row', height: '18%' },
 })

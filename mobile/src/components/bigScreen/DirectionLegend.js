@@ -12,7 +12,7 @@ import { useBigScreenSizes } from './useBigScreenSizes'
 export function DirectionLegend({ values }) {
   const { t } = useTranslation()
   const { formatCompactNumber } = useFormatter()
-  const { gap, fontSizes } = useBigScreenSizes()
+  const { hasNarrowTiles, gap, fontSizes } = useBigScreenSizes()
 
   return (
     <Row gap={gap} style={styles.legend}>
@@ -20,7 +20,7 @@ export function DirectionLegend({ values }) {
         <Row key={direction} gap={gap / 2}>
           <Dot color={DIRECTION_COLORS[direction]} size={fontSizes.caption * 0.7} />
           <PanelText>
-            {t(`terms.direction.${direction}`)}
+            {!(values && hasNarrowTiles) && t(`terms.direction.${direction}`)}
             {values && ` ${formatCompactNumber(values[`${direction}Value`])}`}
           </PanelText>
         </Row>

@@ -67,7 +67,8 @@ export function Panel({ title, accessory, style, children, ...viewProps }) {
 
 const styles = StyleSheet.create({
   panel: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     backgroundColor: darkColors.panel,
     borderColor: darkColors.border,
     borderWidth: 1,

@@ -2,14 +2,29 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { Chart } from '@/components/charts'
+import { Icon, Row } from '@/components/common'
 import { useLayoutSize } from '@/hooks/useLayoutSize'
 import { DIRECTIONS } from '@/utils/dimensions'
 
 import { DirectionLegend } from './DirectionLegend'
-import { DIRECTION_COLORS, Panel, PanelMessage } from './Panel'
+import { DIRECTION_COLORS, Panel, PanelMessage, PanelText } from './Panel'
 import { useBigScreenSizes } from './useBigScreenSizes'
 
 const INITIAL_CHART_SIZE = { height: 80 }
+
+function TrendLegend() {
+  const { t } = useTranslation()
+  const { gap, fontSizes } = useBigScreenSizes()
+  return (
+    <Row gap={gap}>
+      <DirectionLegend />
+      <Row gap={gap / 2}>
+        <Icon name="circle-outline" size={fontSizes.caption} color={DIRECTION_COLORS.import} />
+        <PanelText>{t('ui.chart.unfinished')}</PanelText>
+      </Row>
+    </Row>
+  )
+}
 
 export function TrendPanel({ trend }) {
   const { t } = useTranslation()
@@ -23,7 +38,7 @@ export function TrendPanel({ trend }) {
   }))
 
   return (
-    <Panel title={t('bigScreen.trend')} accessory={<DirectionLegend />}>
+    <Panel title={t('bigScreen.trend')} accessory={<TrendLegend />}>
       {trend.every(({ value }) => value === null) ? (
         <PanelMessage>{t('bigScreen.noRecords')}</PanelMessage>
       ) : (

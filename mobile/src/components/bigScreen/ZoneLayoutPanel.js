@@ -23,7 +23,7 @@ function SourceActivity({ subtotal: { totals, newestRecordAt }, isStale }) {
     orderCount: formatCompactNumber(orderCount),
   })
   return (
-    <Row gap={spacing.xs} style={styles.line}>
+    <Row gap={fontSizes.caption * 0.4} style={styles.line}>
       <Dot color={isStale ? darkColors.grey : darkColors.green} size={fontSizes.caption * 0.7} />
       <PanelText>
         {newestRecordAt && !isCompact ? `${orders} · ${formatTime(newestRecordAt)}` : orders}
@@ -35,11 +35,18 @@ function SourceActivity({ subtotal: { totals, newestRecordAt }, isStale }) {
 function SourceNode({ subtotal, isStale }) {
   const { t } = useTranslation()
   const { formatMetric } = useFormatter()
-  const { isCompact, icon, fontSizes } = useBigScreenSizes()
+  const { isCompact, icon, padding, fontSizes } = useBigScreenSizes()
   const { source, isCounted, totals } = subtotal
 
   return (
-    <View accessible style={[styles.node, !isCounted && styles.uncountedNode]}>
+    <View
+      accessible
+      style={[
+        styles.node,
+        { paddingVertical: isCompact ? spacing.xs : padding },
+        !isCounted && styles.uncountedNode,
+      ]}
+    >
       <View style={[styles.nodeHeader, isCompact && styles.compactNodeHeader]}>
         <Icon
           name={SOURCE_ICONS[source]}
@@ -66,17 +73,17 @@ function hasFlow(subtotals, direction) {
   return subtotals.some(({ totals }) => Number(totals.goodsValue[`${direction}Value`]) > 0)
 }
 
-export function ZoneLayoutPanel({ sources, dayLabel, isStale, style }) {
+export function ZoneLayoutPanel({ sources, dayLabel, isStale }) {
   const { t } = useTranslation()
-  const { isCompact, padding } = useBigScreenSizes()
+  const { isCompact, padding, gap } = useBigScreenSizes()
 
   return (
-    <Panel title={t('bigScreen.zoneLayout', { day: dayLabel })} style={style}>
+    <Panel title={t('bigScreen.zoneLayout', { day: dayLabel })} style={styles.panel}>
       <View style={[styles.zone, !isCompact && [styles.zoneBoundary, { padding }]]}>
         {sources.map((subtotal, index) => (
           <Fragment key={subtotal.source}>
             {index > 0 && (
-              <View style={styles.flows}>
+              <View style={[styles.flows, { paddingHorizontal: gap * 0.75 }]}>
                 {DIRECTIONS.map((direction) => (
                   <FlowArrow
                     key={direction}
@@ -95,7 +102,8 @@ export function ZoneLayoutPanel({ sources, dayLabel, isStale, style }) {
 }
 
 const styles = StyleSheet.create({
-  zone: { flex: 1, flexDirection: 'row' },
+  panel: { flexGrow: 0, flexBasis: 'auto' },
+  zone: { flexDirection: 'row' },
   zoneBoundary: {
     marginTop: spacing.xs,
     borderColor: darkColors.border,
@@ -103,7 +111,7 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderRadius: radii.card,
   },
-  flows: { justifyContent: 'center', paddingHorizontal: spacing.xs },
+  flows: { justifyContent: 'center' },
   node: {
     flex: 1,
     alignItems: 'center',

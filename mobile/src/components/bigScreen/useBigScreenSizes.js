@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native'
 const REFERENCE_LONG_SIDE = 1280
 const REFERENCE_SHORT_SIDE = 760
 const COMPACT_SCALE = 0.7
+const MIN_WIDTH_FOR_TILE_LABELS = 830
 
 /** Returns sizes in proportion to the window, each with a minimum that is legible on a phone. */
 export function useBigScreenSizes() {
@@ -16,6 +17,7 @@ export function useBigScreenSizes() {
   return {
     isPortrait: height > width,
     isCompact: scale < COMPACT_SCALE,
+    hasNarrowTiles: width > height && width < MIN_WIDTH_FOR_TILE_LABELS,
     gap: scaleSize(12, 6),
     padding: scaleSize(14, 6),
     icon: scaleSize(36, 24),

@@ -9,7 +9,7 @@ function RankedBar({ item, fraction, color }) {
   const { label, valueText, detailText, changePercent, isSelected, onPress } = item
   const hasChange = changePercent !== undefined
   const detail = detailText ? (
-    <Text variant="caption" align="right" isTabular style={styles.detail}>
+    <Text variant="caption" align="right" style={styles.detail}>
       {detailText}
     </Text>
   ) : null
@@ -76,7 +76,7 @@ export function RankedBars({ items, color = colors.primary, collapsedCount = Inf
   )
 }
 
-const TRAILING_WIDTH = 62
+const TRAILING_WIDTH = 76
 
 const styles = StyleSheet.create({
   list: { marginVertical: -spacing.xs },

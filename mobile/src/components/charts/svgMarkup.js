@@ -5,7 +5,7 @@ import { estimateTextWidth } from '@/utils/textWidth'
 import { buildAxisShapes, createTextShape } from './geometry/axisShapes'
 import { buildDonutShapes, DONUT_DIAMETER } from './geometry/donutShapes'
 import { computeChartLayout } from './geometry/layout'
-import { getLegendItems } from './geometry/series'
+import { getLegendItems, UNFINISHED_OPACITY } from './geometry/series'
 import { buildSeriesShapes } from './geometry/seriesShapes'
 import { LIGHT_PALETTE } from './palettes'
 
@@ -32,7 +32,8 @@ function createLegendText(attributes) {
   return createTextShape({ fontSize: LEGEND_FONT_SIZE, fill: colors.text, ...attributes })
 }
 
-function buildLegendEntry({ label, color, opacity = 1 }, x, y) {
+function buildLegendEntry({ label, color, isUnfinished }, x, y) {
+  const opacity = isUnfinished ? UNFINISHED_OPACITY : 1
   return [
     { tag: 'circle', cx: x + 5, cy: y, r: 4.5, fill: color, fillOpacity: opacity },
     createLegendText({ text: label, x: x + LEGEND_TEXT_OFFSET, y }),

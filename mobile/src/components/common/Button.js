@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native'
+import { ActivityIndicator, StyleSheet } from 'react-native'
 import { Button as PaperButton } from 'react-native-paper'
 
 import { colors, MIN_TOUCH_SIZE, radii, typography } from '@/theme'
@@ -10,14 +10,26 @@ const VARIANT_PROPS = {
   text: { mode: 'text', compact: true },
 }
 
-export function Button({ label, variant = 'primary', loading, disabled, style, ...buttonProps }) {
+function renderSpinner({ color }) {
+  return <ActivityIndicator color={color} />
+}
+
+export function Button({
+  label,
+  variant = 'primary',
+  icon,
+  loading,
+  disabled,
+  style,
+  ...buttonProps
+}) {
   const isText = variant === 'text'
   return (
     <PaperButton
       accessibilityLabel={label}
       {...VARIANT_PROPS[variant]}
       {...buttonProps}
-      loading={loading}
+      icon={loading ? renderSpinner : icon}
       disabled={disabled || loading}
       style={[styles.button, style]}
       contentStyle={isText ? styles.textContent : styles.content}

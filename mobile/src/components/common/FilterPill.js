@@ -13,8 +13,10 @@ import { Sheet } from './Sheet'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
-/** A row of pills that scrolls through the page padding to the screen's edges. */
-export function FilterBar({ children }) {
+/** A row of pills that scrolls to the screen's edges or, with `isWrapping`, breaks into lines. */
+export function FilterBar({ isWrapping = false, children }) {
+  if (isWrapping)
+    return <Row style={[styles.bar, styles.barContent, styles.wrapping]}>{children}</Row>
   return (
     <ScrollView
       horizontal
@@ -31,8 +33,8 @@ export function FilterBar({ children }) {
 export function Pill({ label, text, onPress }) {
   return (
     <Touchable aria-label={label} aria-valuetext={text} onPress={onPress} style={styles.touchArea}>
-      <Row gap={2} style={styles.pill}>
-        <Text variant="smallStrong" numberOfLines={1}>
+      <Row gap={1} style={styles.pill}>
+        <Text variant="smallStrong" numberOfLines={1} style={styles.text}>
           {text}
         </Text>
         <Icon name="chevron-down" size={16} />
@@ -89,11 +91,13 @@ export function FilterPill({ label, options, value, onChange }) {
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
   barContent: { alignItems: 'center', gap: 6, paddingHorizontal: spacing.lg },
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
+  text: { fontWeight: '600' },
   touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   pill: {
     minHeight: 36,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.sm,
+    paddingLeft: 10,
+    paddingRight: 5,
     backgroundColor: colors.surface,
     borderColor: colors.border,
     borderWidth: 1,

@@ -114,6 +114,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingLeft: spacing.lg,
   },
-  invalid: { borderColor: colors.danger },
+  invalid: { borderColor: colors.danger, borderWidth: 2 },
   noMatches: { padding: spacing.xl },
 })

@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   gridCell: { flexGrow: 1 },
   statRow: { alignItems: 'flex-start' },
-  stat: { flex: 1 },
+  stat: { flexGrow: 1, flexShrink: 1 },
 })

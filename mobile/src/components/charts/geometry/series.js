@@ -52,7 +52,8 @@ export function getPointTitle(point, formatter) {
 }
 
 export function getLegendItems(points, series, unfinishedLabel) {
-  const items = getDrawnSeries(series).map(({ label, color }) => ({ label, color, opacity: 1 }))
+  const items = getDrawnSeries(series)
   if (!points.some((point) => point.isUnfinished)) return items
-  return [...items, { label: unfinishedLabel, color: items[0].color, opacity: UNFINISHED_OPACITY }]
+  const mainSeries = items.find(({ type }) => type !== 'dashed')
+  return [...items, { ...mainSeries, label: unfinishedLabel, isUnfinished: true }]
 }

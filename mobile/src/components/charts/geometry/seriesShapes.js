@@ -6,8 +6,10 @@ import { getPlotValues, stackBars, UNFINISHED_OPACITY } from './series'
 const BAR_WIDTH_RATIO = 0.68
 const MAX_BAR_WIDTH = 48
 const BAR_RADIUS = 4
-const AREA_OPACITY = 0.12
-const DOT_RADIUS = 3
+const AREA_OPACITY = 0.1
+const DOT_RADIUS_EM = 0.27
+const STROKE_WIDTH_EM = 0.18
+const MIN_STROKE_WIDTH = 1.25
 const BACK_TO_FRONT_TYPES = ['band', 'dashed', 'area', 'line']
 
 function buildBarPath({ left, width, top, bottom, radius }) {
@@ -70,7 +72,7 @@ function buildDotShapes({ layout, points, palette }, values, color) {
       tag: 'circle',
       cx: layout.xPositions[index],
       cy: yScale(value),
-      r: DOT_RADIUS,
+      r: layout.fontSize * DOT_RADIUS_EM,
       fill: isUnfinished ? palette.background : color,
       stroke: color,
       strokeWidth: 1.5,
@@ -78,12 +80,17 @@ function buildDotShapes({ layout, points, palette }, values, color) {
   })
 }
 
+/** A line thickens with the font size, and thins when its points are close together. */
+function getStrokeWidth({ fontSize, step }) {
+  return Math.max(Math.min(fontSize * STROKE_WIDTH_EM, step / 2), MIN_STROKE_WIDTH)
+}
+
 function createStrokeShape(layout, values, attributes) {
   return {
     tag: 'path',
     d: buildLinePath(layout, values),
     fill: 'none',
-    strokeWidth: layout.step < 3 ? 1.25 : 2,
+    strokeWidth: getStrokeWidth(layout),
     strokeLinejoin: 'round',
     strokeLinecap: 'round',
     ...attributes,
