@@ -41,6 +41,10 @@ class UnsupportedUnitError(InvalidRequestError):
     code = "unsupported_unit"
 
 
+class TimeZoneInHeaderError(InvalidRequestError):
+    code = "time_zone_in_header"
+
+
 class NoValidRowsError(InvalidRequestError):
     code = "no_valid_rows"
 

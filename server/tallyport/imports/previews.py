@@ -35,7 +35,7 @@ def build_preview(
         columns=list(parsed.table.cells),
         rows=[_build_row(parsed, index) for index in range(row_count)],
         totals=None if is_series else _compute_totals(parsed),
-        series_count=len(set(parsed.list_valid_values(Column.SERIES_CODE))) if is_series else None,
+        series_count=len(parsed.list_distinct_values(Column.SERIES_CODE)) if is_series else None,
         new_categories=new_categories[:MAX_LISTED_CATEGORY_COUNT],
         new_category_count=len(new_categories),
         future_row_count=sum(
@@ -47,7 +47,7 @@ def build_preview(
 
 def _compute_totals(parsed: ParsedTable) -> ImportTotals | None:
     """Sum the valid rows, unless that would add the figures of different scopes."""
-    scopes = set(parsed.list_valid_values(Column.SCOPE)) if Column.SCOPE in parsed.values else ()
+    scopes = parsed.list_distinct_values(Column.SCOPE) if Column.SCOPE in parsed.values else ()
     if len(scopes) > 1 or not parsed.valid_row_count:
         return None
     return ImportTotals.model_validate({metric: _sum_metric(parsed, metric) for metric in Metric})

@@ -41,7 +41,7 @@ def preview_import(
 def commit_import_batch(
     access: StewardAccess, session: DatabaseSession, now: CurrentTime, batch_id: UUID
 ) -> ImportBatchResponse:
-    """Validate a previewed file again and store its valid rows. Repeating it changes nothing."""
+    """Check a preview's duplicates again and store its valid rows. It is idempotent."""
     return service.commit_import_batch(session, zone=access.zone, batch_id=batch_id, now=now)
 
 

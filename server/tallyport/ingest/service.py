@@ -50,12 +50,13 @@ def ingest_records(
 
 def _parse_records(records: list[IngestRecord], zone: Zone, source: Source) -> ParsedTable:
     """Parse `records` as trade rows in which `recordId` is required and `source` is fixed."""
-    defaults = {Column.SOURCE: source, Column.BUYER_AGE_BAND: AgeBand.UNKNOWN}
+    defaults = {Column.BUYER_AGE_BAND: AgeBand.UNKNOWN}
     schema = replace(TABLE_SCHEMAS[ImportType.TRADE], defaults=defaults)
     cells = {
         column: [getattr(record, column.field_name) or "" for record in records]
         for column in schema.columns
     }
+    cells[Column.SOURCE] = [cell or source for cell in cells[Column.SOURCE]]
     table = Table(lines=list(range(1, len(records) + 1)), cells=cells)
     parsed = parse_table(table, schema, time_zone=zone.time_zone, currency=zone.currency)
     for index, record_source in parsed.iterate_valid_rows(Column.SOURCE):

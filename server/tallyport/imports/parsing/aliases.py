@@ -41,7 +41,7 @@ SCOPE_KEYWORDS = index_keywords(
 )
 AGE_BAND_KEYWORDS = index_keywords(
     {
-        AgeBand.UNDER_18: ("18以下", "未满18", "under 18"),
+        AgeBand.UNDER_18: ("18以下", "未满18", "under 18", "0-17"),
         AgeBand.FROM_18_TO_24: (),
         AgeBand.FROM_25_TO_34: (),
         AgeBand.FROM_35_TO_44: (),

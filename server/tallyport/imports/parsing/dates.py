@@ -25,7 +25,12 @@ TIMESTAMP_PATTERN = re.compile(
     r" ?(?P<meridiem>[ap]m)? ?(?P<utc>z|utc|gmt)?(?P<offset>[+-]\d\d(:?[0-5]\d)?)?)?",
     re.ASCII,
 )
-YEAR_LAST_PATTERN = re.compile(r"(\d\d?|[a-z]{3,9})[-/. ]((\d\d?|[a-z]{3,9})[-/., ]+)?\d{2,4}\b")
+MONTH_NAME = "(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*"
+YEAR_LAST_PATTERN = re.compile(
+    r"(\d\d?[-/.]\d\d?[-/.](\d\d){1,2}"  # 1/3/2026
+    r"|\d\d?[-/]\d{4}"  # 3/2026
+    rf"|(\d\d?[-/. ])?{MONTH_NAME}[-/. ]+\d{{1,4}})\b"  # 1 Mar 2026, Mar-26
+)
 # 2026.1 is excluded: a spreadsheet also saves October, 2026.10, that way.
 MONTH_PATTERN = re.compile(
     r"(\d{4})(?!\.1$)(?: ?[-/.年m] ?|(?=\d\d$))(\d\d?)(?: ?月份?)?", re.ASCII

@@ -17,6 +17,7 @@ class Encoding(StrEnum):
 ENCODING_BY_CODEC = {
     "utf_8": Encoding.UTF_8,
     "utf_16": Encoding.UTF_16,
+    "utf_16_le": Encoding.UTF_16,
     "gb18030": Encoding.GB18030,
     "cp1252": Encoding.WINDOWS_1252,
 }

@@ -59,12 +59,6 @@ def read_grid(text: str, separator: str) -> pd.DataFrame:
     return pd.DataFrame(cells, index=grid.index + 1, dtype=object)
 
 
-def flag_extra_cells(rows: pd.DataFrame, header_row: list[str]) -> "pd.Series[bool]":
-    """Return, for each of `rows`, whether it has text to the right of the last header."""
-    header_length = max(position for position, cell in enumerate(header_row) if cell) + 1
-    return (rows.iloc[:, header_length:] != "").any(axis="columns")
-
-
 def check_row_count(row_count: int, limit: int = MAX_ROW_COUNT) -> None:
     if row_count > limit:
         raise TooManyRowsError(

@@ -22,7 +22,7 @@ GROUP_SEPARATORS = {POINT: ", '", COMMA: ". '"}
 PLAIN_PATTERN = re.compile(r"\d{1,15}(?:\.\d{1,15})?", re.ASCII)
 NUMBER_PATTERNS = {
     mark: re.compile(
-        rf"[+-]?(?=[{mark}]?\d)(\d*|[1-9]\d{{0,2}}([{separators}]\d{{3}})+)"
+        rf"[+-]?(?=[{mark}]?\d)(\d*|[1-9]\d{{0,2}}([{separators}])\d{{3}}(\2\d{{3}})*)"
         rf"([{mark}]\d*)?(e[+-]?0?\d{{1,2}})?",
         re.ASCII,
     )

@@ -7,10 +7,10 @@ from tallyport.imports.parsing.headers import list_missing_columns, match_header
 from tallyport.imports.parsing.record_table import extract_record_table
 from tallyport.imports.parsing.series_table import (
     extract_wide_table,
-    find_wide_layout,
     normalize_series_table,
 )
 from tallyport.imports.parsing.table import Table
+from tallyport.imports.parsing.wide_layout import find_wide_layout
 from tallyport.models.imports import ImportType
 
 HeadRowsBySeparator = dict[str, list[list[str]]]

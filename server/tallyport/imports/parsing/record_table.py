@@ -1,23 +1,25 @@
 """Extracts the table of a file that has one record per row."""
 
 import re
+from collections.abc import Iterable
 
 import pandas as pd
 
-from tallyport.imports.parsing.aliases import TOTAL_LABEL_PATTERN
+from tallyport.imports.errors import TimeZoneInHeaderError
 from tallyport.imports.parsing.columns import METRIC_COLUMNS, Column, TableSchema
 from tallyport.imports.parsing.grid import (
     HEAD_ROW_COUNT,
     MAX_CELL_LENGTH,
     check_row_count,
-    flag_extra_cells,
 )
 from tallyport.imports.parsing.headers import Header, map_headers
-from tallyport.imports.parsing.rejections import Cause
+from tallyport.imports.parsing.row_checks import find_rows_with_extra_cells, find_total_rows
 from tallyport.imports.parsing.table import Notation, Table
 from tallyport.imports.parsing.units import find_noted_unit, find_unit_words
 
 FOOTNOTE_PATTERN = re.compile(r"[^\d,;\t]{1,20}[:：]|```")
+DATE_START_PATTERN = re.compile(r"(19|20)\d\d")
+TIME_ZONE_PATTERN = re.compile(r"(?i:utc|gmt)|\b[A-Z]{1,3}T\b")
 LABEL_COLUMNS = (
     Column.OCCURRED_AT,
     Column.MONTH,
@@ -34,6 +36,7 @@ def extract_record_table(
 ) -> Table:
     header_row = grid.iloc[header_index].tolist()
     headers = map_headers(header_row, schema)
+    _check_time_header(headers)
     rows, footnotes = _split_footnotes(grid.iloc[header_index + 1 :])
     notes = [*_join_cells(grid.iloc[:header_index]), *footnotes]
     row_units = _read_unit_row(rows, headers)
@@ -45,15 +48,16 @@ def extract_record_table(
         for column, header in headers.items()
         if column in METRIC_COLUMNS
     }
+    cells = {column: rows[header.position].tolist() for column, header in headers.items()}
+    label_columns = [cells[column] for column in LABEL_COLUMNS if column in cells]
+    shifted_rows = find_rows_with_extra_cells(rows, header_row)
     table = Table(
         lines=rows.index.tolist(),
-        cells={column: rows[header.position].tolist() for column, header in headers.items()},
+        cells=cells,
         notation=Notation(separator=separator, units=units),
+        row_causes=shifted_rows | find_total_rows(rows[0].tolist(), *label_columns),
     )
-    _reject_extra_cells(table, rows, header_row)
-    # A series may itself be named "Total".
-    if Column.SERIES_CODE not in headers:
-        _reject_total_rows(table, rows)
+    _clear_shifted_cells(table, headers, shifted_rows)
     return table
 
 
@@ -68,7 +72,7 @@ def _split_footnotes(rows: pd.DataFrame) -> tuple[pd.DataFrame, list[str]]:
     footnote_count = 0
     for count, row in enumerate(reversed(last_rows), start=1):
         first_cell, *other_cells = filter(None, row)
-        if other_cells or first_cell[:4].isdigit():
+        if other_cells or DATE_START_PATTERN.match(first_cell):
             break
         if FOOTNOTE_PATTERN.match(first_cell):
             footnote_count = count
@@ -80,34 +84,31 @@ def _read_unit_row(rows: pd.DataFrame, headers: dict[Column, Header]) -> dict[Co
     """Return the units in the first of `rows`, or nothing if that row is data."""
     if rows.empty:
         return {}
-    units = {
+    cells = {
         column: rows[header.position].iloc[0].strip("()（）[]-—/")
         for column, header in headers.items()
-        if column in METRIC_COLUMNS
     }
-    has_number = any(re.search(r"\d", unit) for unit in units.values())
+    units = {column: cell for column, cell in cells.items() if column in METRIC_COLUMNS}
+    is_data = any(cell[-1:].isdigit() or DATE_START_PATTERN.match(cell) for cell in cells.values())
     has_unit = any(find_unit_words(unit, column) for column, unit in units.items())
-    return units if has_unit and not has_number else {}
+    return units if not is_data and (has_unit or not any(cells.values())) else {}
 
 
-def _reject_extra_cells(table: Table, rows: pd.DataFrame, header_row: list[str]) -> None:
-    """Reject rows that are longer than the header.
-
-    Only their first cell is kept: any other may have shifted in from an unknown column.
-    """
-    first_cells = rows[0].tolist()
-    for index in flag_extra_cells(rows, header_row).to_numpy().nonzero()[0].tolist():
-        table.row_causes[index] = Cause.EXTRA_CELLS
-        for cells in table.cells.values():
-            if cells[index] != first_cells[index]:
-                cells[index] = ""
+def _check_time_header(headers: dict[Column, Header]) -> None:
+    """Refuse a header such as "occurredAt (UTC)", whose times would be read as zone time."""
+    header = headers.get(Column.OCCURRED_AT)
+    if header and TIME_ZONE_PATTERN.search(header.unit):
+        raise TimeZoneInHeaderError(
+            f"The occurredAt header names timeZone={header.unit!r}; put the offset in each time",
+            {"timeZone": header.unit},
+        )
 
 
-def _reject_total_rows(table: Table, rows: pd.DataFrame) -> None:
-    label_columns = [table.cells[column] for column in LABEL_COLUMNS if column in table.cells]
-    columns = [rows[0].tolist(), *label_columns]
-    total_labels = set(filter(TOTAL_LABEL_PATTERN.fullmatch, set().union(*columns)))
-    if total_labels:
-        for index, labels in enumerate(zip(*columns, strict=True)):
-            if not total_labels.isdisjoint(labels):
-                table.row_causes[index] = Cause.TOTAL_ROW
+def _clear_shifted_cells(
+    table: Table, headers: dict[Column, Header], indexes: Iterable[int]
+) -> None:
+    """Keep only the first cell of each row: any other may come from an unknown column."""
+    for index in indexes:
+        for column, header in headers.items():
+            if header.position > 0:
+                table.cells[column][index] = ""

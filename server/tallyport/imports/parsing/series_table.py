@@ -1,91 +1,57 @@
-"""Reads publishers' tables, which have months down a column or across the header."""
+"""Extracts series from publishers' tables, which have months down a column or across the header."""
 
 import re
 from collections.abc import Iterable
-from itertools import compress, count, dropwhile
-from typing import NamedTuple
 
 import pandas as pd
 
 from tallyport.imports.errors import TooManyCellsError
 from tallyport.imports.parsing.aliases import MISSING_VALUE_MARKERS
 from tallyport.imports.parsing.columns import Column
-from tallyport.imports.parsing.dates import parse_month, rewrite_first_days
-from tallyport.imports.parsing.grid import check_row_count, flag_extra_cells
-from tallyport.imports.parsing.headers import match_headers
-from tallyport.imports.parsing.rejections import Cause, InvalidCellError
+from tallyport.imports.parsing.dates import rewrite_first_days
+from tallyport.imports.parsing.grid import check_row_count
+from tallyport.imports.parsing.row_checks import find_rows_with_extra_cells, find_total_rows
 from tallyport.imports.parsing.table import Notation, Table
+from tallyport.imports.parsing.wide_layout import WideLayout, is_month, is_table_row
 
 MAX_VALUE_COUNT = 250_000
 NUMBER_START_PATTERN = re.compile(r"\W{0,3}\d")
 SUBJECT_PATTERN = re.compile(r"(?:指标|地区|indicator|region)\s*[:：]\s*(.{1,100})", re.IGNORECASE)
 
 
-class WideLayout(NamedTuple):
-    header_index: int
-    month_position: int | None
-    """The column that has the months, or None if the header has them."""
-
-
-def find_wide_layout(head_rows: list[list[str]]) -> WideLayout | None:
-    rows = {index: row for index, row in enumerate(head_rows) if _is_table_row(row)}
-    month_headers = [
-        header
-        for row in sorted(rows.values(), key=_count_cells)
-        for header in match_headers(row, [Column.MONTH])
-    ]
-    month_position = month_headers[-1].position if month_headers else 0
-    first_data_index = next(
-        (
-            index
-            for index, row in rows.items()
-            if month_position < len(row) and _is_month(row[month_position])
-        ),
-        None,
-    )
-    # The header is the longest row above the first month, and the last of equally long rows.
-    indexes = [index for index in rows if first_data_index is None or index < first_data_index]
-    if not indexes:
-        return None
-    header_index = max(indexes, key=lambda index: _count_header_months(rows[index]))
-    if _count_header_months(rows[header_index]) > (0 if first_data_index is None else 1):
-        return WideLayout(header_index, None)
-    header_index = max(reversed(indexes), key=lambda index: _count_cells(rows[index]))
-    return None if first_data_index is None else WideLayout(header_index, month_position)
-
-
 def extract_wide_table(grid: pd.DataFrame, layout: WideLayout, separator: str) -> Table:
     """Return one row for each value, with its series code and month."""
     header_row = grid.iloc[layout.header_index].tolist()
-    label_position = layout.month_position or 0
-    rows = _select_data_rows(grid.iloc[layout.header_index + 1 :], label_position)
-    positions = _list_value_positions(rows, header_row, layout)
-    check_row_count(len(rows))
-    if len(rows) * len(positions) > MAX_VALUE_COUNT:
+    rows = _select_data_rows(grid.iloc[layout.header_index + 1 :])
+    label_position, value_positions = _locate_columns(rows, header_row, layout)
+    width = len(value_positions)
+    if len(rows) * width > MAX_VALUE_COUNT:
         raise TooManyCellsError(f"The table has more than {MAX_VALUE_COUNT} values")
 
-    row_labels = rows[label_position].repeat(len(positions)).tolist()
-    column_labels = [header_row[position] for position in positions] * len(rows)
-    has_months_across = layout.month_position is None
-    names, months = (
-        (row_labels, column_labels) if has_months_across else (column_labels, row_labels)
-    )
+    months = rows[label_position].repeat(width).tolist()
+    names = [header_row[position] for position in value_positions] * len(rows)
+    if layout.month_position is None:
+        months, names = names, months
     subject = _find_subject(grid[0].iloc[: layout.header_index].tolist())
-    codes = {name: name and f"{subject} {name}".strip() for name in set(names)}
-    extra_cell_flags = flag_extra_cells(rows, header_row).repeat(len(positions)).tolist()
-    values = rows[positions].to_numpy().ravel().tolist()
+    row_causes = find_rows_with_extra_cells(rows, header_row)
+    row_causes |= find_total_rows(rows[label_position].tolist())
     table = Table(
-        lines=rows.index.repeat(len(positions)).tolist(),
+        lines=rows.index.repeat(width).tolist(),
         cells={
-            Column.SERIES_CODE: [codes[name] for name in names],
+            Column.SERIES_CODE: [name and f"{subject} {name}".strip() for name in names],
             Column.MONTH: months,
-            Column.VALUE: values,
+            Column.VALUE: rows[value_positions].to_numpy().ravel().tolist(),
         },
         notation=Notation(separator=separator),
+        row_causes={
+            index * width + offset: cause
+            for index, cause in row_causes.items()
+            for offset in range(width)
+        },
     )
-    for index in compress(count(), extra_cell_flags):
-        table.row_causes[index] = Cause.EXTRA_CELLS
-        values[index] = ""
+    # A shifted value may come from an unknown column, and must not be imported again.
+    for index in table.row_causes:
+        table.cells[Column.VALUE][index] = ""
     return table
 
 
@@ -109,52 +75,40 @@ def normalize_series_table(table: Table) -> Table:
     )
 
 
-def _count_cells(row: list[str]) -> int:
-    return sum(map(bool, row))
-
-
-def _is_table_row(row: list[str]) -> bool:
-    """A title or footnote has one cell. A row of metadata has a label such as "Transform:"."""
-    return _count_cells(row) > 1 and not row[0].endswith((":", "："))
-
-
-def _is_month(cell: str) -> bool:
-    try:
-        parse_month(cell)
-    except InvalidCellError as error:
-        return error.cause is Cause.YEAR_NOT_FIRST
-    return True
-
-
-def _count_header_months(row: list[str]) -> int:
-    return sum(map(_is_month, row[1:]))
-
-
 def _has_number(cells: Iterable[str]) -> bool:
     return any(map(NUMBER_START_PATTERN.match, cells))
 
 
-def _select_data_rows(rows: pd.DataFrame, label_position: int) -> pd.DataFrame:
+def _select_data_rows(rows: pd.DataFrame) -> pd.DataFrame:
     """Drop blank rows, footnotes, metadata and rows of units."""
-    flags = [
-        _is_table_row(row) and (_has_number(row) or _is_month(row[label_position]))
-        for row in rows.to_numpy().tolist()
-    ]
-    return rows.loc[flags]
+    mask = [is_table_row(row) and _has_number(row) for row in rows.to_numpy().tolist()]
+    check_row_count(sum(mask))
+    return rows.loc[mask]
 
 
-def _list_value_positions(
+def _locate_columns(
     rows: pd.DataFrame, header_row: list[str], layout: WideLayout
-) -> list[int]:
-    """Return the columns of values. Any other, such as remarks, is an unknown column."""
-    positions = [position for position, cell in enumerate(header_row) if cell]
-    if layout.month_position is None:
-        positions = list(dropwhile(lambda position: not _is_month(header_row[position]), positions))
-    return [
-        position
-        for position in positions
-        if position != (layout.month_position or 0) and _has_number(rows[position])
+) -> tuple[int, list[int]]:
+    """Return the column that labels the rows, and the columns of values. Others are unknown."""
+    if layout.month_position is not None:
+        return layout.month_position, [
+            position
+            for position, header in enumerate(header_row)
+            if header and position != layout.month_position and _has_number(rows[position])
+        ]
+    # A malformed month such as 2026-13 is kept, so that its values are rejected with a cause.
+    is_value_column = [is_month(header) or header[:4].isdigit() for header in header_row]
+    value_positions = [position for position, is_value in enumerate(is_value_column) if is_value]
+    other_positions = [
+        position for position, is_value in enumerate(is_value_column) if not is_value
     ]
+    # Names are preferred to row numbers.
+    name_positions = (
+        position
+        for position in other_positions
+        if not all(map(str.isdigit, filter(None, rows[position])))
+    )
+    return next(name_positions, 0), value_positions
 
 
 def _find_subject(titles: list[str]) -> str:

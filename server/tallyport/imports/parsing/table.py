@@ -70,6 +70,9 @@ class ParsedTable:
         """Return the values that the valid rows have in `column`, without blanks."""
         return list(filter(None, compress(self.values[column], self.validity_mask)))
 
+    def list_distinct_values(self, column: Column) -> list[str]:
+        return list(dict.fromkeys(self.list_valid_values(column)))
+
     def count_rows_by_date(self) -> dict[date, int]:
         """Count the valid rows by zone-local date, or by the first day of their month."""
         if Column.MONTH in self.values:

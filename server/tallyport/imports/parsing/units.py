@@ -5,17 +5,17 @@ from collections.abc import Iterable
 from decimal import Decimal
 
 from tallyport.imports.errors import UnsupportedUnitError
-from tallyport.imports.parsing.columns import Column
+from tallyport.imports.parsing.columns import METRIC_COLUMNS, Column
 from tallyport.imports.parsing.text import normalize_cell
 
 # Each word maps to the power of ten by which it scales a column.
 MAGNITUDE_EXPONENTS = {
-    **dict.fromkeys(("千", "thousand", "thousands"), 3),
+    **dict.fromkeys(("千", "thousand", "thousands", "1000"), 3),
     **dict.fromkeys(("百万", "million", "millions"), 6),
     **dict.fromkeys(("十亿", "billion", "billions"), 9),
-    "万": 4,
+    **dict.fromkeys(("万", "10000"), 4),
+    **dict.fromkeys(("亿", "100million"), 8),
     "千万": 7,
-    "亿": 8,
     "万亿": 12,
 }
 WEIGHT_EXPONENTS = {
@@ -38,9 +38,14 @@ CURRENCY_WORDS = {
 }
 MONEY_COLUMNS = (Column.GOODS_VALUE, Column.TAX_PAID)
 
+UNIT_PHRASE = r"((?:10+)?[^:()\d]+)"
+# The lookahead finds overlapping statements, as in 金额单位为万元，重量单位为吨.
 UNIT_NOTE_PATTERN = re.compile(
-    r"(?:单位|币种|币制|\bunits?|\bcurrency)[ :]+([^:]+)|\(([^()\d]+)\)|\bin ([^\d]+)"
+    rf"(?=(?:单位|币种|币制|\bunits?|\bcurrency)[ :均为]+{UNIT_PHRASE}"  # 单位：万元
+    rf"|\((?![a-z]\)|\d+(?:orders|[单票笔个])){UNIT_PHRASE}\)"  # (万元), not (g) or (1000 orders)
+    rf"|\bin (?=[a-z]{{3}}){UNIT_PHRASE})"  # in thousands of USD
 )
+NUMERAL_SEPARATOR_PATTERN = re.compile(r"(?<=\d),(?=000)|(?<=0) ")
 WORD_SEPARATOR_PATTERN = re.compile(r"[\s,;.、。/()\[\]]+")
 
 
@@ -56,7 +61,7 @@ def list_currency_words(*currencies: str) -> list[str]:
 def get_unit_scale(unit: str, column: Column, currency: str) -> Decimal:
     """Return the factor from `unit` to orders, kilograms or `currency`."""
     base_exponents = _get_base_exponents(column, currency)
-    compact_unit = normalize_cell(unit).replace(" ", "")
+    compact_unit = _normalize_unit(unit).replace(" ", "")
     words = re.findall(join_alternatives(MAGNITUDE_EXPONENTS | base_exponents), compact_unit)
     magnitudes = [MAGNITUDE_EXPONENTS[word] for word in words if word in MAGNITUDE_EXPONENTS]
     bases = {base_exponents[word] for word in words if word in base_exponents}
@@ -72,22 +77,38 @@ def find_unit_words(text: str, column: Column) -> list[str]:
     """Return the distinct words of `text` that are units of `column`, in any currency."""
     magnitude = join_alternatives(MAGNITUDE_EXPONENTS)
     base = join_alternatives(_get_base_exponents(column, *CURRENCY_WORDS))
-    words = dict.fromkeys(WORD_SEPARATOR_PATTERN.split(normalize_cell(text)))
-    pattern = re.compile(f"({base})?({magnitude})?({base}){{0,2}}")
+    if column in MONEY_COLUMNS:
+        base += r"|\D{1,4}元"
+    words = dict.fromkeys(WORD_SEPARATOR_PATTERN.split(_normalize_unit(text)))
+    pattern = re.compile(rf"(10+(?=\D))?({base})?({magnitude})?({base}){{0,2}}")
     return [word for word in words if word and pattern.fullmatch(word)]
 
 
 def find_noted_unit(notes: Iterable[str], column: Column) -> str:
     """Return the unit that titles or footnotes such as 单位：万元 state for `column`, or ""."""
-    words = []
-    for note in notes:
-        for groups in UNIT_NOTE_PATTERN.findall(normalize_cell(note)):
-            for phrase in re.split(r"[,;、/]", "".join(groups)):
-                phrase_words = find_unit_words(phrase, column)
-                # A magnitude without a base unit, as in "in thousands", refers to money.
-                if column in MONEY_COLUMNS or set(phrase_words) - set(MAGNITUDE_EXPONENTS):
-                    words += phrase_words
-    return " ".join(dict.fromkeys(words))
+    phrases = [
+        phrase
+        for note in notes
+        for groups in UNIT_NOTE_PATTERN.findall(_normalize_unit(note))
+        for phrase in re.split(r"[,;、/]", "".join(groups))
+        if _is_unit_phrase_for(phrase, column)
+    ]
+    return " ".join(find_unit_words(" ".join(phrases), column))
+
+
+def _is_unit_phrase_for(phrase: str, column: Column) -> bool:
+    """A phrase that names no base unit, such as "thousands", refers to money."""
+    named_columns = [
+        candidate
+        for candidate in METRIC_COLUMNS
+        if set(find_unit_words(phrase, candidate)) - set(MAGNITUDE_EXPONENTS)
+    ]
+    return column in (named_columns or MONEY_COLUMNS)
+
+
+def _normalize_unit(text: str) -> str:
+    """Normalize `text`, joining a numeral such as "10,000 yuan" into one word."""
+    return NUMERAL_SEPARATOR_PATTERN.sub("", normalize_cell(text))
 
 
 def _get_base_exponents(column: Column, *currencies: str) -> dict[str, int]:

@@ -86,7 +86,9 @@ def _build_number_parsers(table: Table, currency: str) -> dict[Column, CellParse
         Column.GOODS_VALUE: build_parser(Column.GOODS_VALUE).parse_decimal,
         Column.FREIGHT_KG: build_parser(Column.FREIGHT_KG).parse_decimal,
         Column.TAX_PAID: build_parser(Column.TAX_PAID).parse_decimal,
-        Column.VALUE: NumberParser(number_format, allows_negative=True).parse_decimal,
+        Column.VALUE: NumberParser(
+            number_format, currency=currency, allows_negative=True
+        ).parse_decimal,
     }
 
 

@@ -1,31 +1,30 @@
 """Keeps one spelling for each of a zone's categories."""
 
-from collections.abc import Iterable
 from uuid import UUID
 
-from sqlmodel import Session, col, delete, select
+from sqlmodel import Session, col, delete, exists, select
 
 from tallyport.bulk_copy import copy_rows
 from tallyport.imports.parsing.columns import Column
+from tallyport.imports.parsing.spelling import unify_spelling
 from tallyport.imports.parsing.table import ParsedTable
 from tallyport.imports.parsing.text import build_name_key
-from tallyport.models.aggregates import CategoryAgeBandAggregate
+from tallyport.models.aggregates import MonthlyCategoryAggregate
 from tallyport.models.records import Category
 
 
 def unify_category_spelling(session: Session, *, zone_id: UUID, parsed: ParsedTable) -> None:
-    """Spell each category as the zone does, or else as its first row in `parsed` does."""
-    key_by_name = _build_category_keys(parsed)
-    name_by_key = _read_category_names(session, zone_id=zone_id, keys=key_by_name.values())
-    spellings = {name: name_by_key.setdefault(key, name) for name, key in key_by_name.items()}
-    names = parsed.values[Column.CATEGORY]
-    parsed.values[Column.CATEGORY] = [name and spellings.get(name, name) for name in names]
+    names = parsed.list_distinct_values(Column.CATEGORY)
+    unify_spelling(
+        parsed, Column.CATEGORY, _read_stored_names(session, zone_id=zone_id, names=names)
+    )
 
 
 def list_new_categories(session: Session, *, zone_id: UUID, parsed: ParsedTable) -> list[str]:
-    key_by_name = _build_category_keys(parsed)
-    name_by_key = _read_category_names(session, zone_id=zone_id, keys=key_by_name.values())
-    return [name for name, key in key_by_name.items() if key not in name_by_key]
+    """Return the categories that the zone lacks. Their spelling must have been unified."""
+    names = parsed.list_distinct_values(Column.CATEGORY)
+    stored_names = _read_stored_names(session, zone_id=zone_id, names=names)
+    return [name for name in names if name not in stored_names]
 
 
 def add_categories(session: Session, *, zone_id: UUID, parsed: ParsedTable) -> None:
@@ -39,27 +38,16 @@ def add_categories(session: Session, *, zone_id: UUID, parsed: ParsedTable) -> N
 
 
 def delete_unused_categories(session: Session, *, zone_id: UUID) -> None:
-    # A scalar subquery stops at a category's first aggregate, where NOT EXISTS may scan them all.
-    first_use = (
-        select(col(CategoryAgeBandAggregate.local_date))
-        .where(
-            CategoryAgeBandAggregate.zone_id == zone_id,
-            CategoryAgeBandAggregate.category == Category.name,
-        )
-        .order_by(col(CategoryAgeBandAggregate.local_date))
-        .limit(1)
-        .scalar_subquery()
+    is_used = exists().where(
+        col(MonthlyCategoryAggregate.zone_id) == zone_id,
+        col(MonthlyCategoryAggregate.category) == Category.name,
     )
-    session.exec(delete(Category).where(col(Category.zone_id) == zone_id, first_use.is_(None)))
+    session.exec(delete(Category).where(col(Category.zone_id) == zone_id, ~is_used))
 
 
-def _build_category_keys(parsed: ParsedTable) -> dict[str, str]:
-    names = dict.fromkeys(parsed.list_valid_values(Column.CATEGORY))
-    return {name: build_name_key(name) for name in names}
-
-
-def _read_category_names(session: Session, *, zone_id: UUID, keys: Iterable[str]) -> dict[str, str]:
-    statement = select(Category.key, Category.name).where(
-        Category.zone_id == zone_id, col(Category.key).in_(set(keys))
+def _read_stored_names(session: Session, *, zone_id: UUID, names: list[str]) -> set[str]:
+    keys = set(map(build_name_key, names))
+    statement = select(Category.name).where(
+        Category.zone_id == zone_id, col(Category.key).in_(keys)
     )
-    return dict(session.exec(statement).all())
+    return set(session.exec(statement))

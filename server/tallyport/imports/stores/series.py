@@ -2,18 +2,24 @@
 
 from decimal import Decimal
 
-from sqlmodel import Session
+from sqlmodel import Session, select
 
 from tallyport.external_series.storage import PointRow, delete_batch_points, store_batch_points
 from tallyport.imports.parsing.columns import Column
 from tallyport.imports.parsing.dates import get_first_day
 from tallyport.imports.parsing.duplicates import reject_repeated_months
+from tallyport.imports.parsing.spelling import unify_spelling
 from tallyport.imports.parsing.table import ParsedTable
+from tallyport.models.external_series import ExternalSeries
 from tallyport.models.imports import ImportBatch
 
 
 def reject_duplicates(session: Session, *, batch: ImportBatch, parsed: ParsedTable) -> None:
     """A month that the zone already has is a revision, so only the file itself is checked."""
+    stored_codes = session.exec(
+        select(ExternalSeries.series_code).where(ExternalSeries.zone_id == batch.zone_id).distinct()
+    )
+    unify_spelling(parsed, Column.SERIES_CODE, stored_codes)
     reject_repeated_months(parsed, Column.SERIES_CODE, Column.MONTH)
 
 

@@ -70,7 +70,7 @@ def reject_stored_record_ids(session: Session, *, zone_id: UUID, parsed: ParsedT
 def reject_stored_keys(session: Session, *, zone_id: UUID, parsed: ParsedTable) -> None:
     """Reject the rows whose four-column key is stored, unless both rows have a `recordId`."""
     instants_by_date = defaultdict(list)
-    for timestamp in dict.fromkeys(parsed.list_valid_values(Column.OCCURRED_AT)):
+    for timestamp in parsed.list_distinct_values(Column.OCCURRED_AT):
         instants_by_date[get_local_date(timestamp)].append(get_instant(timestamp, parsed.time_zone))
     parameters = {"zone_id": zone_id, "instants_by_date": json.dumps(instants_by_date)}
     records = session.connection().execute(STORED_KEYS_QUERY, parameters)
