@@ -58,7 +58,7 @@ def parse_search_terms(keyword: str) -> list[list[str]]:
             f"keyword has {len(words)} words; the limit is {MAX_SEARCH_WORD_COUNT}",
             {"maxWordCount": MAX_SEARCH_WORD_COUNT},
         )
-    return [sorted({word, expand_abbreviations(word)}) for word in words]
+    return [list(dict.fromkeys([expand_abbreviations(word), word])) for word in words]
 
 
 def expand_abbreviations(word: str) -> str:
