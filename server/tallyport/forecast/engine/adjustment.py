@@ -2,8 +2,6 @@
 
 from datetime import date
 
-import numpy as np
-
 from tallyport.forecast.engine.arrays import FloatArray
 from tallyport.forecast.engine.calendar_effects import CalendarModel, fit_calendar_model
 from tallyport.forecast.engine.gaussian_process import GaussianProcess, fit_gaussian_process
@@ -19,10 +17,9 @@ def fit_adjusted_process(
 
     `months` are the fitted and the predicted months.
     """
-    outlier_dummies = np.empty((len(log_values), 0))
+    outlier_dummies: list[FloatArray] = []
     process = fit_gaussian_process(log_values)
     for _ in range(ITERATION_COUNT):
         calendar = fit_calendar_model(log_values, months, process, outlier_dummies)
-        calendar_changes = calendar.log_changes[: len(log_values)]
-        process, outlier_dummies = fit_without_outliers(log_values - calendar_changes)
+        process, outlier_dummies = fit_without_outliers(log_values - calendar.fitted_changes)
     return process, calendar

@@ -1,5 +1,6 @@
 """Effects of the weekday count and of the Spring Festival's date, both known in advance."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 from functools import cache
@@ -33,8 +34,12 @@ class CalendarModel:
     z_scores: FloatArray
 
     @property
-    def log_changes(self) -> FloatArray:
-        return self.regressors @ self.coefficients
+    def fitted_changes(self) -> FloatArray:
+        return self.regressors[:-HORIZON_MONTHS] @ self.coefficients
+
+    @property
+    def future_changes(self) -> FloatArray:
+        return self.regressors[-HORIZON_MONTHS:] @ self.coefficients
 
     def list_significant_effects(self) -> list[Effect]:
         effects = []
@@ -52,14 +57,14 @@ def fit_calendar_model(
     log_values: FloatArray,
     months: list[date],
     process: GaussianProcess,
-    outlier_dummies: FloatArray,
+    outlier_dummies: Sequence[FloatArray] = (),
 ) -> CalendarModel:
     """Fit by generalised least squares, with the error covariance of `process`."""
     regressors = _build_regressor_table().reindex(pd.to_datetime(months), fill_value=0).to_numpy()
     fit = fit_ridge_regression(
-        process.whiten_columns(np.hstack([regressors[: len(log_values)], outlier_dummies])),
+        process.whiten_columns(np.column_stack([regressors[: len(log_values)], *outlier_dummies])),
         process.whiten_columns(log_values - log_values.mean()),
-        np.append(PRIOR_DEVIATIONS, np.full(outlier_dummies.shape[1], OUTLIER_PRIOR_DEVIATION)),
+        np.append(PRIOR_DEVIATIONS, [OUTLIER_PRIOR_DEVIATION] * len(outlier_dummies)),
     )
     columns = slice(regressors.shape[1])
     return CalendarModel(regressors, fit.coefficients[columns], fit.z_scores[columns])

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 import numpy as np
 from sklearn.ensemble import GradientBoostingRegressor
 from sklearn.neural_network import MLPRegressor
-from statsmodels.tsa.exponential_smoothing.ets import ETSModel
+from statsmodels.tsa.forecasting.theta import ThetaModel
 
 from tallyport.forecast.engine.arrays import FloatArray
 from tallyport.forecast.engine.error_learning import correct_forecast
@@ -34,11 +34,9 @@ def predict_with_gaussian_process(data: TrainingData) -> FloatArray:
 
 
 def predict_with_exponential_smoothing(data: TrainingData) -> FloatArray:
-    values = data.process.values
-    model = ETSModel(
-        values - values.mean(), trend="add", damped_trend=True, seasonal="add", seasonal_periods=12
-    )
-    return np.asarray(values.mean() + model.fit(disp=False).forecast(HORIZON_MONTHS))
+    """Use the Theta method: exponential smoothing with drift, on seasonally adjusted values."""
+    model = ThetaModel(data.process.values, period=12, method="additive", use_test=False)
+    return np.asarray(model.fit().forecast(HORIZON_MONTHS))
 
 
 def predict_with_neural_network(data: TrainingData) -> FloatArray:
@@ -55,8 +53,8 @@ def predict_with_gradient_boosting(data: TrainingData) -> FloatArray:
 
 
 ESTIMATORS = (
-    Estimator(EstimatorName.GAUSSIAN_PROCESS, 0.55, predict_with_gaussian_process),
-    Estimator(EstimatorName.EXPONENTIAL_SMOOTHING, 0.15, predict_with_exponential_smoothing),
+    Estimator(EstimatorName.GAUSSIAN_PROCESS, 0.65, predict_with_gaussian_process),
+    Estimator(EstimatorName.EXPONENTIAL_SMOOTHING, 0.10, predict_with_exponential_smoothing),
     Estimator(EstimatorName.NEURAL_NETWORK, 0.15, predict_with_neural_network),
-    Estimator(EstimatorName.GRADIENT_BOOSTING, 0.15, predict_with_gradient_boosting),
+    Estimator(EstimatorName.GRADIENT_BOOSTING, 0.10, predict_with_gradient_boosting),
 )

@@ -62,9 +62,10 @@ def fit_gaussian_process(values: FloatArray) -> GaussianProcess:
     weights = softmax(log_likelihoods[retained_indexes])
     covariances = np.tensordot(variances[retained_indexes], kernels, axes=1)
     covariances += MEAN_VARIANCE_RATIO * covariances[:, :1, :1]
+    mean_covariance = np.average(covariances, axis=0, weights=weights)
     return GaussianProcess(
         values=values,
-        cholesky_factor=np.linalg.cholesky(np.average(covariances, axis=0, weights=weights)),
+        cholesky_factor=np.asarray(np.linalg.cholesky(mean_covariance)),
         forecast=_average_forecasts(values, covariances, weights),
     )
 

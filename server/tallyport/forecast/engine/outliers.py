@@ -14,7 +14,7 @@ MAX_CORRECTION_COUNT = 6
 MIN_ROBUST_DEVIATION = 0.7
 
 
-def fit_without_outliers(values: FloatArray) -> tuple[GaussianProcess, FloatArray]:
+def fit_without_outliers(values: FloatArray) -> tuple[GaussianProcess, list[FloatArray]]:
     """Correct the most significant outlier and refit, until none exceeds its threshold.
 
     Returns the process and one dummy column per corrected outlier. A level shift is corrected by
@@ -28,7 +28,7 @@ def fit_without_outliers(values: FloatArray) -> tuple[GaussianProcess, FloatArra
     thresholds = np.where(is_spike, SPIKE_THRESHOLD, LEVEL_SHIFT_THRESHOLD)
 
     process = fit_gaussian_process(values)
-    is_corrected = np.zeros_like(is_spike)
+    corrected_dummies = []
     for _ in range(MAX_CORRECTION_COUNT):
         sizes, z_scores = _estimate_dummies(process, dummies)
         deviation = median_abs_deviation(z_scores[is_spike], scale="normal")
@@ -36,11 +36,11 @@ def fit_without_outliers(values: FloatArray) -> tuple[GaussianProcess, FloatArra
         if not np.any(scores > thresholds):
             break
         index = np.argmax(np.where(scores > thresholds, scores, 0))
-        is_corrected[index] = True
+        corrected_dummies.append(dummies[:, index])
         if not is_spike[index]:
             thresholds[~is_spike] = np.inf
         process = fit_gaussian_process(process.values - sizes[index] * dummies[:, index])
-    return process, dummies[:, is_corrected]
+    return process, corrected_dummies
 
 
 def _estimate_dummies(

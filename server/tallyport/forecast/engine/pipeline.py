@@ -7,12 +7,13 @@ import numpy as np
 from threadpoolctl import threadpool_limits
 
 from tallyport.forecast.engine.adjustment import fit_adjusted_process
-from tallyport.forecast.engine.arrays import FloatArray, list_months
+from tallyport.forecast.engine.arrays import list_months
 from tallyport.forecast.engine.drivers import rank_drivers
 from tallyport.forecast.engine.ensemble import combine_estimators
 from tallyport.forecast.engine.estimators import ESTIMATORS, TrainingData
 from tallyport.forecast.engine.evaluation import evaluate_holdout
 from tallyport.forecast.engine.factors import estimate_factor_effect, extract_factors
+from tallyport.forecast.engine.gaussian_process import NormalForecast
 from tallyport.forecast.engine.indicators import apply_indicators
 from tallyport.forecast.engine.panel import select_external_series
 from tallyport.forecast.engine.screening import select_indicators
@@ -54,10 +55,9 @@ def compute_forecast(forecast_input: ForecastInput) -> ForecastResult:
 def predict_months(forecast_input: ForecastInput) -> Prediction:
     """Fit the model to `forecast_input` and predict the next `HORIZON_MONTHS` months."""
     values = np.array(forecast_input.values, dtype=float)
-    fitted_count = len(values)
-    months = list_months(forecast_input.start_month, fitted_count + HORIZON_MONTHS)
+    months = list_months(forecast_input.start_month, len(values) + HORIZON_MONTHS)
     if np.ptp(values) == 0:
-        return _predict_constant(forecast_input, months[fitted_count:])
+        return _predict_constant(forecast_input, months[-HORIZON_MONTHS:])
 
     transform = fit_log_transform(values)
     process, calendar = fit_adjusted_process(transform.apply(values), months)
@@ -65,18 +65,19 @@ def predict_months(forecast_input: ForecastInput) -> Prediction:
     panel, dropped_series = select_external_series(forecast_input.external_series, months)
     factors = extract_factors(panel, len(months))
     factor_effect = estimate_factor_effect(process, factors)
-    indicators = select_indicators(process, panel)
+    indicators = select_indicators(process, calendar.regressors, panel)
 
     mean, estimator_names = combine_estimators(ESTIMATORS, TrainingData(process, factors.economic))
-    forecast = replace(process.forecast, mean=mean + factor_effect.log_changes)
-    forecast, indicator_effects = apply_indicators(forecast, process.values, indicators)
+    forecast, indicator_effects = apply_indicators(
+        replace(process.forecast, mean=mean + calendar.future_changes + factor_effect.log_changes),
+        process.values + calendar.fitted_changes,
+        months,
+        indicators,
+    )
 
-    log_predictions = forecast.mean + calendar.log_changes[fitted_count:]
     effects = [*calendar.list_significant_effects(), factor_effect, *indicator_effects]
     return Prediction(
-        points=_build_points(
-            months[fitted_count:], log_predictions, forecast.standard_deviations, transform
-        ),
+        points=_build_points(months[-HORIZON_MONTHS:], forecast, transform),
         estimators=estimator_names,
         used_series_keys=[series.key for series in panel],
         dropped_series=dropped_series,
@@ -98,10 +99,10 @@ def _predict_constant(forecast_input: ForecastInput, months: list[date]) -> Pred
 
 
 def _build_points(
-    months: list[date], log_predictions: FloatArray, deviations: FloatArray, transform: LogTransform
+    months: list[date], forecast: NormalForecast, transform: LogTransform
 ) -> list[PredictedPoint]:
-    margins = INTERVAL_Z_SCORE * INTERVAL_SCALE * deviations
-    predicted = transform.invert(log_predictions).tolist()
-    lower = transform.invert(log_predictions - margins).tolist()
-    upper = transform.invert(log_predictions + margins).tolist()
+    margins = INTERVAL_Z_SCORE * INTERVAL_SCALE * forecast.standard_deviations
+    predicted = transform.invert(forecast.mean).tolist()
+    lower = transform.invert(forecast.mean - margins).tolist()
+    upper = transform.invert(forecast.mean + margins).tolist()
     return [PredictedPoint(*row) for row in zip(months, predicted, lower, upper, strict=True)]

@@ -3,15 +3,21 @@
 from dataclasses import dataclass
 
 import numpy as np
-from scipy import stats
 
 from tallyport.forecast.engine.arrays import FloatArray
+from tallyport.forecast.engine.association import (
+    compute_likelihood_ratio_test,
+    compute_rank_p_values,
+)
 from tallyport.forecast.engine.gaussian_process import GaussianProcess
 from tallyport.forecast.engine.panel import AlignedSeries
+from tallyport.forecast.engine.types import HORIZON_MONTHS
 
 MAX_INDICATOR_COUNT = 5
 MAX_LEAD_MONTHS = 12
 FAMILY_WISE_ERROR_RATE = 0.01
+# A rank test confirms each candidate, so that one shared shock is not enough.
+MAX_RANK_P_VALUE = 0.001
 
 
 @dataclass(frozen=True)
@@ -22,56 +28,52 @@ class Indicator:
     lead_months: int
     slope: float
     p_value: float
+    rank_p_value: float
 
 
-def select_indicators(process: GaussianProcess, panel: list[AlignedSeries]) -> list[Indicator]:
-    """Return the series, each at its best lead, that pass a Bonferroni-corrected test.
-
-    A series known in advance is tested in the same month, any other at every lead from 1.
-    """
+def select_indicators(
+    process: GaussianProcess, calendar_regressors: FloatArray, panel: list[AlignedSeries]
+) -> list[Indicator]:
+    """Return the series, each at its best lead, that pass a Bonferroni-corrected test."""
     candidates = []
     for lead_months in range(MAX_LEAD_MONTHS + 1):
-        eligible = [series for series in panel if series.is_known_in_advance == (lead_months == 0)]
+        eligible = [series for series in panel if _is_eligible(series, lead_months)]
         if eligible:
-            candidates += _score_candidates(process, eligible, lead_months)
+            candidates += _score_candidates(process, calendar_regressors, eligible, lead_months)
 
     indicators: dict[str, Indicator] = {}
     for candidate in sorted(candidates, key=lambda candidate: candidate.p_value):
-        if candidate.p_value * len(candidates) <= FAMILY_WISE_ERROR_RATE:
+        is_significant = candidate.p_value * len(candidates) <= FAMILY_WISE_ERROR_RATE
+        if is_significant and candidate.rank_p_value <= MAX_RANK_P_VALUE:
             indicators.setdefault(candidate.series.key, candidate)
     return list(indicators.values())[:MAX_INDICATOR_COUNT]
 
 
+def _is_eligible(series: AlignedSeries, lead_months: int) -> bool:
+    """A calendar acts in the same month; any other series must reach a predicted month."""
+    if series.is_known_in_advance and lead_months > 0:
+        return False
+    return bool(np.isfinite(series.levels[-HORIZON_MONTHS - lead_months]))
+
+
 def _score_candidates(
-    process: GaussianProcess, panel: list[AlignedSeries], lead_months: int
+    process: GaussianProcess,
+    calendar_regressors: FloatArray,
+    panel: list[AlignedSeries],
+    lead_months: int,
 ) -> list[Indicator]:
-    """Test each series after prewhitening and after removing trend and seasonality.
-
-    The weaker of the Pearson and Spearman correlations counts, so one shared shock is not enough.
-    """
-    row_count = len(process.values) - lead_months
-    series_levels = [series.changes[:row_count].cumsum() for series in panel]
-    columns = process.whiten_columns(
-        np.column_stack([process.values[lead_months:], *series_levels])
+    """Test each series against the metric, controlling for trend, seasonality and the calendar."""
+    target = process.values[lead_months:]
+    indexes = np.arange(len(target))
+    columns = np.column_stack([target, *(series.changes[indexes].cumsum() for series in panel)])
+    controls = np.column_stack(
+        [indexes, np.eye(12)[indexes % 12], calendar_regressors[indexes + lead_months]]
     )
-    indexes = np.arange(row_count)
-    controls = process.whiten_columns(np.column_stack([indexes, np.eye(12)[indexes % 12]]))
-    residuals = columns - controls @ np.linalg.lstsq(controls, columns)[0]
-
-    pearson = _correlate_with_first_column(residuals)
-    spearman = _correlate_with_first_column(stats.rankdata(residuals, axis=0))
-    correlations = np.minimum(np.abs(pearson), np.abs(spearman))
-    degrees_of_freedom = row_count - controls.shape[1] - 1
-    p_values = stats.beta.sf(correlations**2, 0.5, degrees_of_freedom / 2)
-    slopes = np.linalg.lstsq(residuals[:, :1], residuals[:, 1:])[0][0]
+    slopes, p_values = compute_likelihood_ratio_test(columns, controls)
+    rank_p_values = compute_rank_p_values(
+        process.whiten_columns(columns), process.whiten_columns(controls)
+    )
     return [
-        Indicator(series, lead_months, slope, p_value)
-        for series, slope, p_value in zip(panel, slopes, p_values, strict=True)
+        Indicator(series, lead_months, *statistics)
+        for series, *statistics in zip(panel, slopes, p_values, rank_p_values, strict=True)
     ]
-
-
-def _correlate_with_first_column(columns: FloatArray) -> FloatArray:
-    """Return the correlation of each later column with the first; zero for a constant column."""
-    centered = columns - columns.mean(axis=0)
-    normalized = centered / np.maximum(np.linalg.norm(centered, axis=0), 1e-6)
-    return np.asarray(normalized[:, 0] @ normalized[:, 1:])

@@ -6,7 +6,7 @@ import numpy as np
 
 from tallyport.forecast.engine.arrays import FloatArray
 
-NEAR_ZERO_SHARE = 0.1
+NEAR_ZERO_SHARE = 0.05
 
 
 @dataclass(frozen=True)
