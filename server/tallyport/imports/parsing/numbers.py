@@ -89,7 +89,8 @@ class NumberParser:
 
     def _parse_formatted_number(self, cell: str) -> Decimal:
         text = normalize_cell(cell)
-        if self.currency:
+        # "120元" in a column of 万元 states a second unit, so it stays invalid.
+        if self.currency and (self.scale == 1 or not text[-1:].isalpha()):
             text = _remove_currency_symbol(text, self.currency)
         mark = _select_decimal_mark(text, self.number_format)
         if len(text) > MAX_NUMBER_LENGTH:

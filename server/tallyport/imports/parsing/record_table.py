@@ -7,11 +7,7 @@ import pandas as pd
 
 from tallyport.imports.errors import TimeZoneInHeaderError
 from tallyport.imports.parsing.columns import METRIC_COLUMNS, Column, TableSchema
-from tallyport.imports.parsing.grid import (
-    HEAD_ROW_COUNT,
-    MAX_CELL_LENGTH,
-    check_row_count,
-)
+from tallyport.imports.parsing.grid import HEAD_ROW_COUNT, MAX_CELL_LENGTH, check_row_count
 from tallyport.imports.parsing.headers import Header, map_headers
 from tallyport.imports.parsing.row_checks import find_rows_with_extra_cells, find_total_rows
 from tallyport.imports.parsing.table import Notation, Table

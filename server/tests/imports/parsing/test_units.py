@@ -3,7 +3,7 @@ from decimal import Decimal
 import pytest
 
 from tallyport.imports.errors import UnsupportedUnitError
-from tests.imports.parsing.pipeline import list_valid_rows, parse_file
+from tests.imports.parsing.pipeline import list_rejections, list_valid_rows, parse_file
 
 
 def read_value_and_freight(
@@ -86,3 +86,9 @@ def test_unknown_unit_or_other_currency_refuses_the_file(options, unit):
         read_value_and_freight(**options)
 
     assert error.value.details["unit"] == unit
+
+
+def test_cell_with_its_own_unit_in_a_scaled_column_is_rejected():
+    parsed = parse_file("日期,品类,单量,货值(万元)\n2026-03-01,奶粉,1,120元\n", "categorySales")
+
+    assert list_rejections(parsed) == [(2, "goodsValue", "invalid_number")]
