@@ -119,7 +119,9 @@ export async function renderWithStandIn({
   isSignedIn = true,
   ...options
 } = {}) {
-  jest.useFakeTimers({ now: new Date(now) })
+  // StatusBar keeps an immediate between tests. Passing a fake one to the real `clearImmediate`
+  // corrupts the immediate counter of Node.js, and the process hangs.
+  jest.useFakeTimers({ now: new Date(now), doNotFake: ['setImmediate', 'clearImmediate'] })
   configure({ asyncUtilTimeout: 3000 })
   const account = isSignedIn ? api.state : null
   const app = await renderApp({
