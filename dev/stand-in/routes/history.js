@@ -1,12 +1,13 @@
 const DATA_RANGE = { startDate: '2026-03-01', endDate: '2026-03-31' }
+const DATA_DATES = { dataRange: DATA_RANGE, latestDataDate: DATA_RANGE.endDate }
 const NO_COMPARISONS = { periodOnPeriod: null, yearOnYear: null }
 
 export function createState() {
   const monthly = {
-    month: { maxBucketCount: 120, dataRange: DATA_RANGE },
-    year: { maxBucketCount: 20, dataRange: DATA_RANGE },
+    month: { maxBucketCount: 120, ...DATA_DATES },
+    year: { maxBucketCount: 20, ...DATA_DATES },
   }
-  const daily = { day: { maxBucketCount: 366, dataRange: DATA_RANGE }, ...monthly }
+  const daily = { day: { maxBucketCount: 366, ...DATA_DATES }, ...monthly }
   return {
     historyCoverage: {
       today: '2026-04-11',

@@ -4,31 +4,33 @@ from datetime import date
 
 from sqlmodel import Session, col, exists, func, select
 
-from tallyport.analytics.periods import DateRange, Period, PeriodType
+from tallyport.analytics.periods import MAX_DATE, DateRange, Period, PeriodType
 from tallyport.analytics.selection import Selection, match_date_range
 from tallyport.models.aggregates import DailyAggregate
 from tallyport.models.records import MonthlyRecord
 
 
-def get_data_range(session: Session, *, selection: Selection) -> DateRange | None:
+def get_data_range(
+    session: Session, *, selection: Selection, max_date: date = MAX_DATE
+) -> DateRange | None:
     """Return the first and last dates with data in any direction and category.
 
-    A monthly record covers its whole month.
+    A monthly record covers its whole month. Dates after `max_date` are ignored.
     """
     first_date, last_date = session.exec(
         select(func.min(DailyAggregate.local_date), func.max(DailyAggregate.local_date)).where(
-            selection.match_sources(DailyAggregate)
+            selection.match_sources(DailyAggregate), DailyAggregate.local_date <= max_date
         )
     ).one()
     dates = [first_date, last_date] if first_date else []
     if selection.uses_monthly_records:
         first_month, last_month = session.exec(
             select(func.min(MonthlyRecord.month), func.max(MonthlyRecord.month)).where(
-                selection.match_monthly_records()
+                selection.match_monthly_records(), MonthlyRecord.month <= max_date
             )
         ).one()
         if first_month:
-            dates += [first_month, Period(PeriodType.MONTH, last_month).end_date]
+            dates += [first_month, min(Period(PeriodType.MONTH, last_month).end_date, max_date)]
     return DateRange(min(dates), max(dates)) if dates else None
 
 
@@ -46,13 +48,10 @@ def list_record_dates(
     return list(session.exec(statement))
 
 
-def get_latest_record_date(session: Session, *, selection: Selection, today: date) -> date | None:
-    """Return the last date with trade records that is not after `today`."""
-    return session.exec(
-        select(func.max(DailyAggregate.local_date)).where(
-            selection.match_sources(DailyAggregate), DailyAggregate.local_date <= today
-        )
-    ).one()
+def get_latest_data_date(session: Session, *, selection: Selection, today: date) -> date | None:
+    """Return the last date with data that is not after `today`."""
+    data_range = get_data_range(session, selection=selection, max_date=today)
+    return data_range.end_date if data_range else None
 
 
 def has_monthly_records(session: Session, *, selection: Selection, date_range: DateRange) -> bool:

@@ -265,7 +265,16 @@ def test_coverage_gives_the_limit_and_data_range_of_each_granularity(session, zo
     february = {"startDate": "2017-02-01", "endDate": "2017-02-28"}
     assert coverage["today"] == "2026-04-11"
     assert coverage["scopes"]["zone"] == {
-        "day": {"maxBucketCount": 366, "dataRange": None},
-        "month": {"maxBucketCount": 120, "dataRange": february},
-        "year": {"maxBucketCount": 20, "dataRange": february},
+        "day": {"maxBucketCount": 366, "dataRange": None, "latestDataDate": None},
+        "month": {"maxBucketCount": 120, "dataRange": february, "latestDataDate": "2017-02-28"},
+        "year": {"maxBucketCount": 20, "dataRange": february, "latestDataDate": "2017-02-28"},
     }
+
+
+def test_latest_data_date_ignores_a_future_record(session, zone, client):
+    add_trade_record(session, zone, "2017-02-10")
+    add_trade_record(session, zone, "2030-01-01")
+
+    coverage = client.get("/history/coverage").json()
+
+    assert coverage["scopes"]["zone"]["month"]["latestDataDate"] == "2017-02-10"

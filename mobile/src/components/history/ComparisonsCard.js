@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native'
 
 import { Card, ChangeBadge, Icon, Row, Stack, Text, Touchable } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
-import { MIN_TOUCH_SIZE, spacing } from '@/theme'
+import { spacing } from '@/theme'
 
 import { listComparisons } from './comparisons'
 import { getPeriodKey } from './ranges'
@@ -46,7 +46,7 @@ function ComparisonRow({ subject, comparison, metric }) {
 /** The dates and sums behind the changes of the total and of the unfinished bucket. */
 export function ComparisonsCard({ history, filters, isInitiallyExpanded }) {
   const { t } = useTranslation()
-  const { formatPeriod } = useFormatter()
+  const { formatDateRange, formatPeriod } = useFormatter()
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded)
   const totalRows = listComparisons(history.totalComparisons).map((comparison) => ({
     subject: t('terms.total'),
@@ -58,12 +58,23 @@ export function ComparisonsCard({ history, filters, isInitiallyExpanded }) {
   }))
   const rows = history.points.length > 1 ? [...totalRows, ...runningRows] : totalRows
   if (rows.length === 0) return null
+  const { currentRange, earlierRange } = rows[0].comparison
 
   return (
     <Card isFlush>
       <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
         <Row isSpread style={styles.toggle}>
-          <Text variant="cardTitle">{t('history.comparison.title')}</Text>
+          <Stack gap={0} style={styles.toggleText}>
+            <Text variant="cardTitle">{t('history.comparison.title')}</Text>
+            {!isExpanded && (
+              <Text variant="caption">
+                {t('history.comparison.ranges', {
+                  current: formatDateRange(currentRange.startDate, currentRange.endDate),
+                  earlier: formatDateRange(earlierRange.startDate, earlierRange.endDate),
+                })}
+              </Text>
+            )}
+          </Stack>
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
         </Row>
       </Touchable>
@@ -76,6 +87,7 @@ export function ComparisonsCard({ history, filters, isInitiallyExpanded }) {
 }
 
 const styles = StyleSheet.create({
-  toggle: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.md },
+  toggle: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  toggleText: { flex: 1 },
   comparison: { padding: spacing.md },
 })

@@ -57,7 +57,7 @@ export function HistoryChartCard({ history, filters }) {
         changeCaption={comparison && t(`terms.${comparison.type}`)}
       />
       <Row isSpread style={styles.toolbar}>
-        <Text variant="caption">{formatter.getMetricUnit(metric)}</Text>
+        <Text variant="caption">{t('history.chartHint')}</Text>
         <IconButton
           icon={`chart-${otherChartType}`}
           label={t(`history.showChart.${otherChartType}`)}

@@ -4,15 +4,13 @@ import { StyleSheet } from 'react-native'
 
 import { ChangeBadge, Row, TableRow, Text, Touchable } from '@/components/common'
 import { DirectionValues } from '@/components/directions/DirectionValues'
-import { useFormatter } from '@/hooks/useFormatter'
 import { colors, spacing, tones } from '@/theme'
 
 import { formatRowMarks } from './tableRows'
 
 export const HistoryRow = memo(function HistoryRow({ row, layout, onDrillDown }) {
   const { t } = useTranslation()
-  const { formatPeriod } = useFormatter()
-  const { columns, formatValue } = layout
+  const { columns, formatPeriod, formatValue } = layout
   const isTotal = row.period === null
   const hasData = row.value !== null || row.hasMonthlyTotal
   const hasDirectionLine = layout.hasDirectionLine && (row.importValue ?? row.exportValue) !== null

@@ -15,7 +15,7 @@ function buildColumns({ granularity, direction, hasDirectionColumns, t }) {
   const valueTitle = t(direction === 'both' ? 'terms.total' : `terms.direction.${direction}`)
   const periodOnPeriodColumn = { key: 'periodOnPeriod', title: t('history.periodOnPeriodShort') }
   return [
-    { key: 'period', title: t(`terms.periodType.${granularity}`) },
+    { key: 'period', title: t(`terms.periodType.${granularity}`), flex: 1.2 },
     ...(hasDirectionColumns ? directionColumns : []),
     { key: 'value', title: valueTitle, isStrong: true, flex: 1.1 },
     ...(granularity === 'year' ? [] : [periodOnPeriodColumn]),
@@ -37,6 +37,7 @@ function useTableContent(history, { granularity, direction, metric }) {
         metric,
         points.map((point) => point.value),
       ),
+      formatPeriod: granularity === 'day' ? formatter.formatShortPeriod : formatter.formatPeriod,
       columns: buildColumns({ granularity, direction, hasDirectionColumns, t }),
       hasDirectionLine: direction === 'both' && !isTablet,
     }

@@ -56,10 +56,9 @@ function getPeriodRange(periodKey) {
   return { startDate: formatIsoDate(start), endDate: formatIsoDate(addDays(nextStart, -1)) }
 }
 
-/** Returns the date on which presets end: today, or the last date with data if today has none. */
-function getAnchorDate({ today, dataRange }) {
-  if (!dataRange) return today
-  return dataRange.startDate <= today && today <= dataRange.endDate ? today : dataRange.endDate
+/** Returns the date on which presets end. It is in the future only if all of the data is. */
+function getAnchorDate({ latestDataDate, dataRange, today }) {
+  return latestDataDate ?? dataRange?.endDate ?? today
 }
 
 /** Returns the newest `latestCount` buckets, without those that precede the data. */

@@ -1,14 +1,18 @@
 import { countBuckets, listPresets, resolveRange } from './ranges'
 
-function createCoverage(startDate, endDate) {
-  return { today: '2026-03-31', dataRange: startDate ? { startDate, endDate } : null }
+function createCoverage(startDate, endDate, latestDataDate = endDate) {
+  return { today: '2026-03-31', dataRange: startDate && { startDate, endDate }, latestDataDate }
 }
 
 test.each([
   ['no data', createCoverage(), ['2025-04-01', '2026-03-31']],
   ['old data', createCoverage('2005-01-01', '2018-01-01'), ['2017-02-01', '2018-01-01']],
   ['recent data', createCoverage('2026-02-10', '2026-03-31'), ['2026-02-10', '2026-03-31']],
-  ['a future record', createCoverage('2005-01-01', '2030-01-01'), ['2025-04-01', '2026-03-31']],
+  [
+    'a future record',
+    createCoverage('2005-01-01', '2030-01-01', '2017-12-31'),
+    ['2017-01-01', '2017-12-31'],
+  ],
 ])('the latest 12 months of a scope with %s', (_, coverage, [startDate, endDate]) => {
   expect(resolveRange({ latestCount: 12 }, 'month', coverage)).toEqual({ startDate, endDate })
 })

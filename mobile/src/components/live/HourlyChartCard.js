@@ -27,7 +27,7 @@ function buildSeries(t) {
 
 export function HourlyChartCard({ summary, metric }) {
   const { t } = useTranslation()
-  const { getMetricUnit, formatExactMetric } = useFormatter()
+  const { formatExactMetric } = useFormatter()
   const height = CHART_HEIGHTS[useIsTablet() ? 'tablet' : 'phone']
   const title = t('live.byHour', { metric: t(`terms.metric.${metric}`) })
   const { value, untimedValue } = summary.tiles.find((tile) => tile.metric === metric)
@@ -39,7 +39,7 @@ export function HourlyChartCard({ summary, metric }) {
   }))
 
   return (
-    <Card title={title} caption={getMetricUnit(metric)} style={styles.card}>
+    <Card title={title} style={styles.card}>
       <Chart
         label={title}
         metric={metric}

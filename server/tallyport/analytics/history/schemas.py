@@ -35,7 +35,7 @@ class HistoryPoint(DirectionValues):
     year_on_year_percent: DecimalString | None
     year_earlier_value: DecimalString | None = Field(description="Null while unfinished.")
     is_unfinished: bool
-    has_monthly_total: bool
+    has_monthly_total: bool = Field(description="A monthly record replaces trade records.")
 
 
 class HistoryComparisons(ApiModel):
@@ -58,6 +58,7 @@ class HistoryResponse(ApiModel):
 class GranularityCoverage(ApiModel):
     max_bucket_count: int
     data_range: DateRangeResponse | None
+    latest_data_date: date | None = Field(description="The last date with data up to today.")
 
 
 class HistoryCoverage(ApiModel):

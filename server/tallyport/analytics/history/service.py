@@ -7,7 +7,7 @@ from sqlmodel import Session
 
 from tallyport.analytics.arithmetic import round_value
 from tallyport.analytics.comparisons import Comparison, PeriodFigures, read_period_figures
-from tallyport.analytics.coverage import get_data_range, has_monthly_records
+from tallyport.analytics.coverage import get_data_range, get_latest_data_date, has_monthly_records
 from tallyport.analytics.history.limits import (
     MAX_BUCKET_COUNTS,
     list_granularities,
@@ -49,7 +49,7 @@ def get_history(
     running_bucket = next((bucket for bucket in buckets if bucket.period == running_period), None)
     return HistoryResponse(
         range=period.date_range,
-        points=[_build_point(bucket, metric, today) for bucket in buckets],
+        points=[_build_point(bucket, selection, today) for bucket in buckets],
         total=round_value(overall.total.value, metric),
         import_total=round_value(overall.total.import_value, metric),
         export_total=round_value(overall.total.export_value, metric),
@@ -62,14 +62,22 @@ def get_history(
 
 
 def get_history_coverage(session: Session, *, zone: Zone, now: datetime) -> HistoryCoverage:
+    today = zone.to_local_time(now).date()
+
     def read_coverage(scope: Scope, granularity: Granularity) -> GranularityCoverage:
+        selection = _select_scope(zone, scope, granularity)
+        data_range = get_data_range(session, selection=selection)
+        latest_date = data_range.end_date if data_range else None
+        if latest_date and latest_date > today:
+            latest_date = get_latest_data_date(session, selection=selection, today=today)
         return GranularityCoverage(
             max_bucket_count=MAX_BUCKET_COUNTS[granularity],
-            data_range=get_data_range(session, selection=_select_scope(zone, scope, granularity)),
+            data_range=data_range,
+            latest_data_date=latest_date,
         )
 
     return HistoryCoverage(
-        today=zone.to_local_time(now).date(),
+        today=today,
         scopes={
             scope: {item: read_coverage(scope, item) for item in list_granularities(scope)}
             for scope in Scope
@@ -103,18 +111,18 @@ def _keep_comparable(overall: PeriodFigures, data_range: DateRange | None) -> Pe
     return PeriodFigures(overall.period, overall.total, previous, year_earlier)
 
 
-def _build_point(figures: PeriodFigures, metric: Metric, today: date) -> HistoryPoint:
+def _build_point(figures: PeriodFigures, selection: Selection, today: date) -> HistoryPoint:
     period, total, previous, year_earlier = figures
     has_ended = period.has_ended(today)
     year_earlier_value = year_earlier.earlier.value if year_earlier and has_ended else None
     return HistoryPoint(
         period=period.key,
-        **round_total(total, metric),
+        **round_total(total, selection.metric),
         period_on_period_percent=previous.change_percent if previous else None,
         year_on_year_percent=year_earlier.change_percent if year_earlier else None,
-        year_earlier_value=round_value(year_earlier_value, metric),
+        year_earlier_value=round_value(year_earlier_value, selection.metric),
         is_unfinished=not has_ended,
-        has_monthly_total=total.has_monthly_total,
+        has_monthly_total=total.has_monthly_total and selection.scope != Scope.MACRO,
     )
 
 

@@ -9,7 +9,7 @@ from tallyport.analytics.arithmetic import (
     compute_share_percent,
     round_value,
 )
-from tallyport.analytics.coverage import get_latest_record_date
+from tallyport.analytics.coverage import get_latest_data_date
 from tallyport.analytics.live.hourly_rows import DayRows, HourlyRow, read_day_rows, sum_rows
 from tallyport.analytics.live.schemas import (
     DaySummary,
@@ -39,7 +39,9 @@ def get_live_summary(
     return LiveSummary(
         **dict(build_day_summary(zone, day, previous_day, now)),
         hours=_build_hour_points(day, previous_day),
-        latest_data_date=get_latest_record_date(session, selection=Selection(zone), today=today),
+        latest_data_date=get_latest_data_date(
+            session, selection=Selection(zone, trade_records_only=True), today=today
+        ),
     )
 
 
