@@ -195,6 +195,13 @@ class TestTotalChanges:
 
         assert history["totalComparisons"]["periodOnPeriod"]["changePercent"] == "10.0"
 
+    def test_month_shown_by_day_is_compared_with_the_calendar_month(self, session, zone, client):
+        add_daily_records(session, zone, "2025-01-01", "2025-03-31")
+
+        comparison = get_history(client, "day", "2025-03")["totalComparisons"]["periodOnPeriod"]
+
+        assert comparison["earlierRange"] == {"startDate": "2025-02-01", "endDate": "2025-02-28"}
+
     def test_months_after_the_newest_data_are_not_compared(self, session, zone, client):
         add_monthly_records(session, zone, "2024-01", [100] * 21)
 

@@ -22,7 +22,7 @@ from tallyport.analytics.history.schemas import (
     HistoryQuery,
     HistoryResponse,
 )
-from tallyport.analytics.periods import MIN_DATE, DateRange, Period, list_periods
+from tallyport.analytics.periods import MIN_DATE, DateRange, Period, PeriodType, list_periods
 from tallyport.analytics.schemas import ComparisonResponse, round_total
 from tallyport.analytics.selection import Selection
 from tallyport.enums import Metric, Scope
@@ -41,7 +41,8 @@ def get_history(
         direction=query.direction.to_direction(),
     )
     data_range = get_data_range(session, selection=selection)
-    periods = [_trim_to_data(period, data_range), *list_periods(period.type, period.date_range)]
+    overall_period = _trim_to_data(_prefer_calendar_months(period), data_range)
+    periods = [overall_period, *list_periods(period.type, period.date_range)]
     overall, *buckets = read_period_figures(
         session, selection=selection, periods=periods, today=today, data_range=data_range
     )
@@ -87,6 +88,13 @@ def get_history_coverage(session: Session, *, zone: Zone, now: datetime) -> Hist
 
 def _select_scope(zone: Zone, scope: Scope, granularity: Granularity) -> Selection:
     return Selection(zone, scope, trade_records_only=granularity == Granularity.DAY)
+
+
+def _prefer_calendar_months(period: Period) -> Period:
+    """Treat days that form whole months as months, so that both views show the same change."""
+    months = Period.from_range(PeriodType.MONTH, period.date_range)
+    is_whole_months = period.type == PeriodType.DAY and months.date_range == period.date_range
+    return months if is_whole_months else period
 
 
 def _trim_to_data(period: Period, data_range: DateRange | None) -> Period:
