@@ -16,7 +16,6 @@ export const colors = {
   success: '#047857',
   danger: '#B91C1C',
   dangerSurface: '#FEF2F2',
-  pressed: 'rgba(37, 99, 235, 0.12)',
   backdrop: 'rgba(11, 22, 40, 0.5)',
 }
 

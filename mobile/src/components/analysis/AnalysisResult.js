@@ -9,42 +9,61 @@ import { DecliningCategoriesCard } from './DecliningCategoriesCard'
 import { SummaryCard } from './SummaryCard'
 import { useCategoryQueries } from './useCategoryQueries'
 
-/** A category's detail opens in a sheet on a phone. A tablet shows it beside the ranking. */
+/** A tablet shows a category's detail beside the category ranking. Elsewhere it opens in a sheet. */
 export function AnalysisResult({ analysis, filters, onFiltersChange }) {
   const isTablet = useIsTablet()
   const [selectedCategory, setSelectedCategory] = useState(null)
-  const defaultCategory =
-    isTablet && analysis.dimension === 'category' ? analysis.items[0]?.dimensionValue : null
-  const category = selectedCategory ?? defaultCategory
-  const { periodKey } = analysis
+  const { dimension, items, periodKey } = analysis
+  const hasInlineDetail = isTablet && dimension === 'category'
+  const category = selectedCategory ?? (hasInlineDetail ? items[0]?.dimensionValue : null)
   const categoryQueries = useCategoryQueries({ ...filters, periodKey, category })
-  const detail = category && (
-    <CategoryDetail {...categoryQueries} periodKey={periodKey} filters={filters} />
+
+  const summary = (
+    <SummaryCard analysis={analysis} filters={filters} onFiltersChange={onFiltersChange} />
   )
+  const breakdown = (
+    <BreakdownCard
+      analysis={analysis}
+      filters={filters}
+      selectedCategory={category}
+      onSelectCategory={setSelectedCategory}
+    />
+  )
+  const decliningCategories = (
+    <DecliningCategoriesCard analysis={analysis} onSelectCategory={setSelectedCategory} />
+  )
+  const detail = <CategoryDetail {...categoryQueries} periodKey={periodKey} filters={filters} />
 
   return (
     <>
-      <Columns
-        left={
-          <>
-            <SummaryCard analysis={analysis} filters={filters} onFiltersChange={onFiltersChange} />
-            <BreakdownCard
-              analysis={analysis}
-              filters={filters}
-              selectedCategory={category}
-              onSelectCategory={setSelectedCategory}
-            />
-          </>
-        }
-        right={
-          <>
-            {isTablet && detail && <Card title={category}>{detail}</Card>}
-            <DecliningCategoriesCard analysis={analysis} onSelectCategory={setSelectedCategory} />
-          </>
-        }
-      />
+      {isTablet && !hasInlineDetail ? (
+        <Columns
+          left={
+            <>
+              {summary}
+              {decliningCategories}
+            </>
+          }
+          right={breakdown}
+        />
+      ) : (
+        <Columns
+          left={
+            <>
+              {summary}
+              {breakdown}
+            </>
+          }
+          right={
+            <>
+              {hasInlineDetail && <Card title={category}>{detail}</Card>}
+              {decliningCategories}
+            </>
+          }
+        />
+      )}
       <Sheet
-        visible={!isTablet && Boolean(category)}
+        visible={!hasInlineDetail && Boolean(category)}
         title={category}
         onClose={() => setSelectedCategory(null)}
       >

@@ -30,7 +30,7 @@ export function BigScreen() {
       <StatusBar hidden />
       <Stack gap={gap} style={[styles.content, { padding, paddingHorizontal: padding * 1.5 }]}>
         <BigScreenHeader summary={query.data} isStale={isStale} onExit={exitBigScreen} />
-        <QueryState query={query} isPolling skeleton={<DashboardSkeleton />}>
+        <QueryState query={query} isPolling isDark skeleton={<DashboardSkeleton />}>
           {(summary) => <Dashboard summary={summary} isStale={isStale} isDayOver={isDayOver} />}
         </QueryState>
       </Stack>

@@ -14,12 +14,10 @@ function UpdateStatus({ summary, isStale }) {
   const { t } = useTranslation()
   const { formatTimeWithSeconds, formatWeekdayDate } = useFormatter()
   const { isCompact, gap, fontSizes } = useBigScreenSizes()
-  const isOnline = useIsOnline()
 
   return (
     <Row gap={gap} style={styles.status}>
       {!isCompact && <PanelText size="body">{t('bigScreen.changeBasis')}</PanelText>}
-      {!isOnline && <Badge tone="amber" label={t('ui.offline')} />}
       {isStale ? (
         <Badge tone="amber" label={t('terms.stale')} />
       ) : (
@@ -38,6 +36,7 @@ function UpdateStatus({ summary, isStale }) {
 export function BigScreenHeader({ summary, isStale, onExit }) {
   const { t } = useTranslation()
   const zone = useCurrentZone()
+  const isOnline = useIsOnline()
   const { isPortrait, gap, icon, fontSizes } = useBigScreenSizes()
   const status = summary && <UpdateStatus summary={summary} isStale={isStale} />
 
@@ -48,6 +47,7 @@ export function BigScreenHeader({ summary, isStale, onExit }) {
         <PanelText size="title" isStrong role="heading" style={styles.zoneName}>
           {zone.name}
         </PanelText>
+        {!isOnline && <Badge tone="amber" label={t('ui.offline')} />}
         {!isPortrait && status}
         <Touchable onPress={onExit} style={styles.exitTouchArea}>
           <Row

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 
 import { Dot, Row } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
@@ -15,7 +14,7 @@ export function DirectionLegend({ values }) {
   const { hasNarrowTiles, gap, fontSizes } = useBigScreenSizes()
 
   return (
-    <Row gap={gap} style={styles.legend}>
+    <Row isWrapping gap={gap}>
       {DIRECTIONS.map((direction) => (
         <Row key={direction} gap={gap / 2}>
           <Dot color={DIRECTION_COLORS[direction]} size={fontSizes.caption * 0.7} />
@@ -28,7 +27,3 @@ export function DirectionLegend({ values }) {
     </Row>
   )
 }
-
-const styles = StyleSheet.create({
-  legend: { flexWrap: 'wrap', rowGap: 0 },
-})

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
 import { Row, Text } from '@/components/common'
-import { radii, spacing } from '@/theme'
+import { radii } from '@/theme'
 
 import { UNFINISHED_OPACITY } from './geometry/series'
 
@@ -24,7 +24,7 @@ function Swatch({ type, color, isUnfinished }) {
 
 export function ChartLegend({ items, palette }) {
   return (
-    <Row style={styles.legend}>
+    <Row isWrapping gap={10} style={styles.legend}>
       {items.map(({ label, type, color, isUnfinished }) => (
         <Row key={label} gap={5} style={styles.item}>
           <Swatch type={type} color={color} isUnfinished={isUnfinished} />
@@ -39,10 +39,7 @@ export function ChartLegend({ items, palette }) {
 
 const styles = StyleSheet.create({
   legend: {
-    flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: spacing.md,
-    rowGap: 2,
     marginTop: 6,
   },
   item: { maxWidth: '100%' },

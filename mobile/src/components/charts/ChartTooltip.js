@@ -19,7 +19,7 @@ export function ChartTooltip({ content, x, chartWidth, action }) {
           {content.title}
         </Text>
         {content.rows.map(({ label, color, text }) => (
-          <Row key={label} isSpread style={styles.row}>
+          <Row key={label} isSpread isWrapping>
             <Row gap={5} style={styles.seriesName}>
               {color && (
                 <View style={styles.dotOutline}>
@@ -60,7 +60,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   content: { padding: spacing.sm, pointerEvents: 'none' },
-  row: { flexWrap: 'wrap', rowGap: 0 },
   seriesName: { maxWidth: '100%' },
   dotOutline: { borderColor: darkColors.text, borderWidth: 1, borderRadius: radii.pill },
   value: { fontWeight: '700' },

@@ -13,7 +13,7 @@ export function Divider() {
 export function CardHeader({ title, caption, action }) {
   return (
     <Row style={[styles.header, action && styles.headerWithAction]}>
-      <Row isSpread style={styles.headerText}>
+      <Row isSpread isWrapping style={styles.headerText}>
         <Text variant="cardTitle" role="heading">
           {title}
         </Text>
@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   headerWithAction: { paddingRight: spacing.xs },
-  headerText: { flex: 1, flexWrap: 'wrap', rowGap: 0, paddingVertical: spacing.sm },
+  headerText: { flex: 1, paddingVertical: spacing.sm },
   sectionLabel: { marginTop: spacing.xs, marginBottom: -spacing.xs },
 })

@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, StyleSheet } from 'react-native'
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native'
 import { Modal } from 'react-native-paper'
 
 import { colors, radii, spacing } from '@/theme'
@@ -10,39 +10,31 @@ import { IconDisc } from './Disc'
 import { Stack } from './Layout'
 import { Text } from './Text'
 
+const MAX_DIALOG_WIDTH = 400
+
 const ConfirmContext = createContext(null)
 
 /**
- * Returns `confirmAction({title, message, confirmLabel, cancelLabel, isDestructive})`, which opens
- * a dialog and resolves to whether the user confirmed.
+ * Returns `confirmAction({title, message, confirmLabel, cancelLabel})`, which opens
+ * a dialog for a destructive action and resolves to whether the user confirmed.
  */
 export function useConfirm() {
   return useContext(ConfirmContext)
 }
 
-function ConfirmDialog({
-  title,
-  message,
-  confirmLabel,
-  cancelLabel,
-  isDestructive = true,
-  onClose,
-}) {
+function ConfirmDialog({ title, message, confirmLabel, cancelLabel, onClose }) {
   const { t } = useTranslation()
+  const width = Math.min(useWindowDimensions().width - spacing.xl * 2, MAX_DIALOG_WIDTH)
   return (
     <Modal
       visible
       testID="confirm-dialog"
       onDismiss={() => onClose(false)}
       overlayAccessibilityLabel={t('ui.dismiss')}
-      style={styles.modal}
+      contentContainerStyle={[styles.surface, { width }]}
     >
       <Stack gap={spacing.lg} style={styles.dialog}>
-        <IconDisc
-          icon={isDestructive ? 'alert-outline' : 'help'}
-          tone={isDestructive ? 'red' : 'blue'}
-          size={44}
-        />
+        <IconDisc icon="alert-outline" tone="red" size={44} />
         <Stack gap={spacing.xs}>
           <Text variant="header" role="heading" numberOfLines={4}>
             {title}
@@ -52,11 +44,7 @@ function ConfirmDialog({
           </Text>
         </Stack>
         <Stack gap={spacing.sm}>
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            onPress={() => onClose(true)}
-          />
+          <Button label={confirmLabel} variant="danger" onPress={() => onClose(true)} />
           <Button
             label={cancelLabel ?? t('ui.cancel')}
             variant="secondary"
@@ -90,13 +78,6 @@ export function ConfirmProvider({ children }) {
 }
 
 const styles = StyleSheet.create({
-  modal: { padding: spacing.xl },
-  dialog: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 400,
-    padding: spacing.xl,
-    backgroundColor: colors.surface,
-    borderRadius: radii.sheet,
-  },
+  surface: { alignSelf: 'center', borderRadius: radii.sheet },
+  dialog: { padding: spacing.xl, backgroundColor: colors.surface, borderRadius: radii.sheet },
 })

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native'
 
-import { colors, spacing } from '@/theme'
+import { colors, darkColors, spacing } from '@/theme'
 
 import { Button } from './Button'
 import { cardStyle } from './Card'
@@ -8,16 +8,17 @@ import { IconDisc } from './Disc'
 import { Stack } from './Layout'
 import { Text } from './Text'
 
-export function EmptyState({ icon, tone, title, message, action, secondaryAction }) {
+export function EmptyState({ icon, tone, title, message, action, secondaryAction, isDark }) {
+  const palette = isDark ? darkColors : colors
   return (
-    <Stack gap={spacing.lg} style={[cardStyle, styles.container]}>
+    <Stack gap={spacing.lg} style={[cardStyle, styles.container, isDark && styles.dark]}>
       <IconDisc icon={icon} tone={tone} size={64} />
       <Stack gap={spacing.xs} style={styles.content}>
-        <Text variant="header" align="center" role="heading">
+        <Text variant="header" color={palette.text} align="center" role="heading">
           {title}
         </Text>
         {message ? (
-          <Text color={colors.muted} align="center">
+          <Text color={palette.muted} align="center">
             {message}
           </Text>
         ) : null}
@@ -34,6 +35,12 @@ export function EmptyState({ icon, tone, title, message, action, secondaryAction
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', paddingHorizontal: spacing.lg, paddingVertical: 32 },
+  dark: {
+    flex: 1,
+    justifyContent: 'center',
+    backgroundColor: darkColors.panel,
+    borderColor: darkColors.border,
+  },
   content: { width: '100%', maxWidth: 380 },
   actions: { minWidth: 160, maxWidth: '100%' },
 })

@@ -13,10 +13,16 @@ import { Sheet } from './Sheet'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
+const PILL_GAP = 6
+
 /** A row of pills that scrolls to the screen's edges or, with `isWrapping`, breaks into lines. */
 export function FilterBar({ isWrapping = false, children }) {
   if (isWrapping)
-    return <Row style={[styles.bar, styles.barContent, styles.wrapping]}>{children}</Row>
+    return (
+      <Row isWrapping gap={PILL_GAP} style={[styles.bar, styles.barContent]}>
+        {children}
+      </Row>
+    )
   return (
     <ScrollView
       horizontal
@@ -90,8 +96,7 @@ export function FilterPill({ label, options, value, onChange }) {
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
-  barContent: { alignItems: 'center', gap: 6, paddingHorizontal: spacing.lg },
-  wrapping: { flexWrap: 'wrap', rowGap: 0 },
+  barContent: { alignItems: 'center', columnGap: PILL_GAP, paddingHorizontal: spacing.lg },
   text: { fontWeight: '600' },
   touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   pill: {

@@ -7,8 +7,9 @@ export function Stack({ gap = spacing.md, style, ...viewProps }) {
   return <View {...viewProps} style={[{ gap }, style]} />
 }
 
-export function Row({ gap = spacing.sm, isSpread = false, style, ...viewProps }) {
-  return <View {...viewProps} style={[styles.row, { gap }, isSpread && styles.spread, style]} />
+export function Row({ gap = spacing.sm, isSpread, isWrapping, style, ...viewProps }) {
+  const gapStyle = isWrapping ? { columnGap: gap, flexWrap: 'wrap' } : { gap }
+  return <View {...viewProps} style={[styles.row, gapStyle, isSpread && styles.spread, style]} />
 }
 
 /** Places `left` and `right` side by side on a tablet and stacks them on a phone. */

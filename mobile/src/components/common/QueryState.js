@@ -14,7 +14,15 @@ const FORBIDDEN_STATUS = 403
  * stays visible when a refetch fails. With `isPolling`, the caller marks stale data itself, and only
  * a 403 adds a notice.
  */
-export function QueryState({ query, isEmpty, empty, skeleton = 'chart', isPolling, children }) {
+export function QueryState({
+  query,
+  isEmpty,
+  empty,
+  skeleton = 'chart',
+  isPolling,
+  isDark,
+  children,
+}) {
   const { t } = useTranslation()
   const isOnline = useIsOnline()
   const { data, error } = query
@@ -26,6 +34,7 @@ export function QueryState({ query, isEmpty, empty, skeleton = 'chart', isPollin
         <EmptyState
           icon="cloud-off-outline"
           tone="grey"
+          isDark={isDark}
           title={t('ui.notCachedTitle')}
           message={t('ui.notCachedMessage')}
         />
@@ -36,6 +45,7 @@ export function QueryState({ query, isEmpty, empty, skeleton = 'chart', isPollin
       <EmptyState
         icon="alert-circle-outline"
         tone="red"
+        isDark={isDark}
         title={t('ui.loadFailed')}
         message={getErrorMessage(error, t)}
         action={retryAction}

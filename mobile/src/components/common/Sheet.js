@@ -18,6 +18,7 @@ import { IconButton } from './IconButton'
 import { Row, Stack } from './Layout'
 import { Text } from './Text'
 
+const MAX_SHEET_WIDTH = 560
 const ENTRY_ANIMATION = FadeIn.duration(150)
 
 /**
@@ -29,7 +30,7 @@ export function Sheet({ visible, title, onClose, footer, isScrollable = true, ch
   const { t } = useTranslation()
   const isTablet = useIsTablet()
   const insets = useSafeAreaInsets()
-  const [{ height }, handleLayout] = useLayoutSize(useWindowDimensions())
+  const [{ width, height }, handleLayout] = useLayoutSize(useWindowDimensions())
   const maxHeight = height - insets.top - spacing.xl * 2
   if (!visible) return null
 
@@ -42,6 +43,7 @@ export function Sheet({ visible, title, onClose, footer, isScrollable = true, ch
             onDismiss={onClose}
             overlayAccessibilityLabel={t('ui.dismiss')}
             style={!isTablet && styles.phoneModal}
+            contentContainerStyle={[styles.surface, { width: Math.min(width, MAX_SHEET_WIDTH) }]}
           >
             <View
               style={[
@@ -51,7 +53,7 @@ export function Sheet({ visible, title, onClose, footer, isScrollable = true, ch
               ]}
             >
               <Row isSpread style={styles.header}>
-                <Text variant="header" role="heading" numberOfLines={2}>
+                <Text variant="header" role="heading" numberOfLines={3}>
                   {title}
                 </Text>
                 <IconButton
@@ -83,13 +85,8 @@ export function Sheet({ visible, title, onClose, footer, isScrollable = true, ch
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   phoneModal: { justifyContent: 'flex-end', marginBottom: 0 },
-  panel: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 560,
-    backgroundColor: colors.surface,
-    borderRadius: radii.sheet,
-  },
+  surface: { alignSelf: 'center', borderRadius: radii.sheet },
+  panel: { backgroundColor: colors.surface, borderRadius: radii.sheet },
   phonePanel: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   header: { padding: spacing.sm, paddingLeft: spacing.lg },
   section: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
