@@ -3,10 +3,14 @@
 import asyncio
 import logging
 from concurrent.futures import ThreadPoolExecutor
+from dataclasses import replace
 from uuid import UUID
 
 from arq.connections import RedisSettings
 from arq.worker import Worker, func
+from redis.asyncio.retry import Retry
+from redis.backoff import ConstantBackoff
+from redis.exceptions import ConnectionError as RedisConnectionError
 
 from tallyport.clock import get_system_time
 from tallyport.database import create_database_engine
@@ -17,6 +21,18 @@ from tallyport.settings import WorkerSettings
 
 # Runs are computed one at a time. Accepting more keeps the leases of the waiting ones renewed.
 MAX_ACCEPTED_JOBS = 20
+RECONNECT_DELAY_SECONDS = 1
+RECONNECT_ATTEMPT_COUNT = 30
+
+
+def build_redis_settings(redis_url: str) -> RedisSettings:
+    """Return settings that outlast a restart of Redis. After a longer outage the worker exits."""
+    return replace(
+        RedisSettings.from_dsn(redis_url),
+        retry=Retry(ConstantBackoff(RECONNECT_DELAY_SECONDS), RECONNECT_ATTEMPT_COUNT),
+        retry_on_error=[RedisConnectionError, OSError],
+        retry_on_timeout=True,
+    )
 
 
 def create_worker(settings: WorkerSettings) -> Worker:
@@ -32,7 +48,7 @@ def create_worker(settings: WorkerSettings) -> Worker:
 
     return Worker(
         functions=[func(run_forecast_in_thread, name=FORECAST_JOB_NAME)],
-        redis_settings=RedisSettings.from_dsn(settings.redis_url),
+        redis_settings=build_redis_settings(settings.redis_url),
         max_jobs=MAX_ACCEPTED_JOBS,
         keep_result=0,
     )

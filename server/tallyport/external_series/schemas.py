@@ -5,7 +5,6 @@ from uuid import UUID
 
 from pydantic import Field
 
-from tallyport.enums import Metric
 from tallyport.forecast.engine.types import DropReason, SeriesKind
 from tallyport.schemas import ApiModel, DecimalString, InputText, Page, PageParameters
 
@@ -55,7 +54,6 @@ class SeriesDetail(SeriesSummary):
 
 
 class LastRunUsage(ApiModel):
-    metric: Metric
     finished_at: datetime
     variables_used: int
     variables_dropped: int

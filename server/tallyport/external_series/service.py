@@ -114,7 +114,6 @@ def _get_last_run_usage(session: Session, *, zone: Zone) -> LastRunUsage | None:
     run, summary = row
     assert run.finished_at is not None
     return LastRunUsage(
-        metric=run.metric,
         finished_at=zone.to_local_time(run.finished_at),
         variables_used=summary.variables_used,
         variables_dropped=summary.variables_dropped,
