@@ -10,6 +10,13 @@ const ACTION_TIMEOUT_MS = 20_000
 const IDLE_DURATION_MS = 900
 const IDLE_TIMEOUT_MS = 10_000
 
+const BROWSER_MESSAGES = [
+  // Chromium logs every error response, which scenes of error states cause on purpose.
+  'Failed to load resource',
+  // React Native Paper requests the native animation driver, which only a phone has.
+  'Animated: `useNativeDriver` is not supported',
+]
+
 const accountsByEmail = new Map()
 
 /** Returns the account that `scene` is signed in as, or null for a signed-out scene. */
@@ -34,8 +41,7 @@ function collectWarnings(page) {
   const warnings = new Set()
   page.on('pageerror', (error) => warnings.add(error.message))
   page.on('console', (message) => {
-    // The browser itself logs every error response, which scenes of error states cause on purpose.
-    const isBrowserMessage = message.text().startsWith('Failed to load resource')
+    const isBrowserMessage = BROWSER_MESSAGES.some((text) => message.text().startsWith(text))
     if (['warning', 'error'].includes(message.type()) && !isBrowserMessage)
       warnings.add(message.text())
   })

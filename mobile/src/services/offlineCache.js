@@ -5,7 +5,7 @@ import Constants from 'expo-constants'
 import { parseZoneQueryKey } from './queryKeys'
 
 /** The cache is one AsyncStorage row. Android cannot read a row over 2 MB, and stores 6 MB in all. */
-export const MAX_CACHE_BYTES = 1_800_000
+const MAX_CACHE_BYTES = 1_800_000
 
 const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000
 

@@ -1,6 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat'
 import { parseISO } from 'date-fns/parseISO'
-import { useState } from 'react'
+import { useCallback, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, StyleSheet, View } from 'react-native'
 
@@ -29,10 +29,16 @@ export function DateField({ value, minimumDate, maximumDate, onChange, ...fieldP
     setIsOpen(!isOpen)
   }
 
-  function handleValueChange(event, date) {
+  // The Android dialog resets its selection whenever it receives a new callback.
+  const onChangeRef = useRef(onChange)
+  useEffect(() => {
+    onChangeRef.current = onChange
+  })
+  const closePicker = useCallback(() => setIsOpen(false), [])
+  const handleValueChange = useCallback((event, date) => {
     if (IS_DIALOG) setIsOpen(false)
-    onChange(formatIsoDate(date))
-  }
+    onChangeRef.current(formatIsoDate(date))
+  }, [])
 
   return (
     <View>
@@ -52,7 +58,7 @@ export function DateField({ value, minimumDate, maximumDate, onChange, ...fieldP
           minimumDate={minimumDate && parseISO(minimumDate)}
           maximumDate={maximumDate && parseISO(maximumDate)}
           onValueChange={handleValueChange}
-          onDismiss={() => setIsOpen(false)}
+          onDismiss={closePicker}
           style={styles.picker}
         />
       ) : null}

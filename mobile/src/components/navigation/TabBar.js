@@ -15,14 +15,14 @@ function Tab({ title, icon, isSelected, onPress }) {
       onPress={onPress}
       style={[styles.tab, isTablet && styles.tabletTab]}
     >
-      <View style={[styles.pill, isTablet && styles.tabletPill, isSelected && styles.selectedPill]}>
+      <View style={[styles.pill, isSelected && styles.selectedPill]}>
         <Icon name={icon} size={24} color={color} />
-        {isTablet && (
-          <Text variant="smallStrong" color={color} numberOfLines={1}>
-            {title}
-          </Text>
-        )}
       </View>
+      {isTablet && (
+        <Text variant="smallStrong" color={color} numberOfLines={1}>
+          {title}
+        </Text>
+      )}
     </Touchable>
   )
 }
@@ -64,24 +64,15 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
     borderTopWidth: 1,
   },
-  tab: {
-    flexGrow: 1,
-    flexShrink: 1,
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: 52 },
+  tabletTab: { maxWidth: 140, paddingVertical: spacing.sm },
+  pill: {
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: 52,
-  },
-  tabletTab: { maxWidth: 160, minHeight: 64 },
-  pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    maxWidth: '100%',
-    minHeight: 32,
-    paddingHorizontal: 14,
+    width: 52,
+    height: 32,
     backgroundColor: colors.surface,
     borderRadius: radii.pill,
   },
-  tabletPill: { minHeight: 40 },
   selectedPill: { backgroundColor: colors.tint },
 })

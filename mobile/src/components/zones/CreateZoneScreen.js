@@ -45,19 +45,18 @@ function CreateZoneForm() {
     router.push('/imports')
   }
 
-  const footer = (
-    <ZoneFormFooter
-      control={control}
-      mutation={mutation}
-      label={t('navigation.createZone')}
-      disabled={!isOnline || !areOptionsLoaded}
-      onPress={handleSubmit((values) => mutation.mutate(values))}
-    />
-  )
+  // The button follows the fields, so that the steward cannot overlook the counted sources.
   return (
-    <Screen isWide footer={footer}>
+    <Screen isWide>
       <Notice>{t('zones.createHelp')}</Notice>
       <ZoneFields control={control} />
+      <ZoneFormFooter
+        control={control}
+        mutation={mutation}
+        label={t('navigation.createZone')}
+        disabled={!isOnline || !areOptionsLoaded}
+        onPress={handleSubmit((values) => mutation.mutate(values))}
+      />
     </Screen>
   )
 }

@@ -29,8 +29,8 @@ export function RegionFields({ control, currencies, timeZones }) {
         hint={t('zones.regionHelp')}
         options={timeZones.map(({ id, names, utcOffset }) => ({
           value: id,
-          label: `${names[language]} · UTC${utcOffset}`,
-          description: id,
+          label: names[language],
+          description: `UTC${utcOffset} · ${id}`,
         }))}
       />
     </>

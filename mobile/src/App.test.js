@@ -1,0 +1,213 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { fireEvent, screen } from '@testing-library/react-native'
+
+import { createStandInApi } from '@dev/stand-in'
+import { SAMPLE_ZONE, SECOND_ZONE } from '@dev/stand-in/routes/zones'
+import { pressButton, pressDialogButton } from '@dev/testing/controls'
+import { renderWithServer, renderWithStandIn } from '@dev/testing/renderApp'
+import { addMember, createSteward } from '@dev/testing/serverAccounts'
+
+const POLL_INTERVAL_MS = 60_000
+const LIVE_GOODS_VALUE = /¥2,400/
+
+async function readStorageText() {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))
+}
+
+async function renderLoadedLive(options) {
+  const app = await renderWithStandIn(options)
+  await screen.findAllByText(LIVE_GOODS_VALUE)
+  return app
+}
+
+describe('session', () => {
+  test('survives a lost refresh response, which the next poll repeats', async () => {
+    const app = await renderLoadedLive()
+    app.api.expireAccessToken()
+    app.api.fail('POST /auth/refresh')
+    await app.advanceTime(POLL_INTERVAL_MS)
+
+    app.api.restore('POST /auth/refresh')
+    await app.advanceTime(POLL_INTERVAL_MS)
+
+    expect(app.getRequests('POST /auth/refresh')).toHaveLength(2)
+    expect(app.device.tokens).toEqual(app.api.state.tokens)
+    expect(app.getPathname()).toBe('/')
+  })
+
+  test('ends when the refresh is refused, even on a screen with unsaved changes', async () => {
+    const app = await renderWithStandIn({ path: '/zone-settings' })
+    app.api.expireAccessToken()
+    app.api.refuse('POST /auth/refresh', { status: 401, code: 'unauthenticated' })
+
+    fireEvent.changeText(await screen.findByLabelText('Zone name'), 'Renamed Zone')
+    await pressButton('Save')
+
+    expect(await screen.findByText('Your session has ended. Sign in again.')).toBeOnTheScreen()
+  })
+
+  test('ends for a member who has been removed', async () => {
+    const steward = await createSteward()
+    const operator = await addMember(steward, 'operator')
+    const app = await renderWithServer({ account: operator })
+    await screen.findByText('No records today')
+
+    await steward.client.delete(`/members/${operator.memberId}`)
+    await app.openLink('/history')
+
+    expect(await screen.findByText(/Your access has been removed/)).toBeOnTheScreen()
+    expect(app.device.tokens).toBeNull()
+  })
+
+  test('keeps its tokens out of AsyncStorage', async () => {
+    const app = await renderLoadedLive()
+
+    await app.restart()
+
+    expect(await readStorageText()).not.toMatch(/access-token|refresh-token/)
+  })
+})
+
+describe('sign-out', () => {
+  async function signOut(app) {
+    await app.openLink('/more')
+    await pressButton('Sign out')
+    await pressDialogButton('Sign out')
+    await screen.findByRole('button', { name: 'Sign in' })
+  }
+
+  test('revokes and deletes the tokens', async () => {
+    const app = await renderWithStandIn()
+
+    await signOut(app)
+
+    expect(app.getRequests('POST /auth/logout')[0].body).toEqual({ refreshToken: 'refresh-token' })
+    expect(app.device.tokens).toBeNull()
+  })
+
+  test('removes the zone’s data from the device, also while offline', async () => {
+    const app = await renderLoadedLive()
+    await app.setOnline(false)
+    await app.restart()
+
+    await signOut(app)
+    await app.restart()
+
+    expect(await readStorageText()).not.toContain(SAMPLE_ZONE.id)
+  })
+})
+
+describe('offline cache', () => {
+  test('shows the last figures with the banner after a cold start without a network', async () => {
+    const app = await renderLoadedLive()
+
+    await app.setOnline(false)
+    await app.restart()
+
+    expect(await screen.findByText('Offline')).toBeOnTheScreen()
+    expect(screen.getAllByText(LIVE_GOODS_VALUE)).not.toHaveLength(0)
+  })
+
+  test('keeps the figures of a query whose last poll failed', async () => {
+    const app = await renderLoadedLive()
+    app.api.fail('GET /live')
+    await app.advanceTime(POLL_INTERVAL_MS)
+
+    await app.restart()
+
+    expect(await screen.findAllByText(LIVE_GOODS_VALUE)).not.toHaveLength(0)
+  })
+
+  test.each([
+    '/history',
+    '/forecast',
+    '/analysis',
+    '/policies',
+    '/big-screen',
+    '/reports',
+    '/imports',
+    '/members',
+    '/external-series',
+    '/connected-systems',
+  ])('has %s after a cold start without a network on the next day', async (path) => {
+    const app = await renderWithStandIn({ path })
+    await app.advanceTime(5000)
+    await app.setOnline(false)
+    jest.setSystemTime(Date.now() + 24 * 60 * 60 * 1000)
+
+    await app.restart({ path })
+
+    expect(await screen.findByText(/^Offline/)).toBeOnTheScreen()
+    expect(screen.queryByText('Not saved on this device yet')).not.toBeOnTheScreen()
+  })
+
+  test('says so when a screen has never been loaded', async () => {
+    const app = await renderLoadedLive()
+    await app.setOnline(false)
+
+    await app.restart({ path: '/members' })
+
+    expect(await screen.findByText('Not saved on this device yet')).toBeOnTheScreen()
+  })
+
+  test('drops a zone from which the user has been removed', async () => {
+    const api = createStandInApi()
+    api.state.profile.zones.push(SECOND_ZONE)
+    const app = await renderLoadedLive({ api })
+
+    api.state.profile.zones = [SECOND_ZONE]
+    api.refuse('GET /live')
+    await app.advanceTime(POLL_INTERVAL_MS + 5000)
+
+    expect(await screen.findByText(SECOND_ZONE.name)).toBeOnTheScreen()
+    expect(await readStorageText()).not.toContain('2400.00')
+  })
+})
+
+describe('links', () => {
+  test('refuse every steward screen to another role', async () => {
+    const app = await renderWithStandIn({
+      api: createStandInApi({ role: 'operator' }),
+      path: '/more',
+    })
+
+    for (const path of [
+      '/imports',
+      '/members',
+      '/external-series',
+      '/connected-systems',
+      '/zone-settings',
+      '/policies/new',
+      '/policies/1/edit',
+    ]) {
+      await app.openLink(path)
+      expect(screen.getByText('Not allowed')).toBeOnTheScreen()
+      await app.goBack()
+    }
+  })
+
+  test('lead to Sign in when signed out', async () => {
+    const app = await renderWithStandIn({ isSignedIn: false, path: '/members' })
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen()
+    expect(app.getRequests('GET /members')).toEqual([])
+  })
+
+  test('lead to Create zone for a user without a zone', async () => {
+    const api = createStandInApi()
+    api.state.profile.zones = []
+
+    await renderWithStandIn({ api, path: '/history' })
+
+    expect(await screen.findByRole('heading', { name: 'Create zone' })).toBeOnTheScreen()
+  })
+
+  test('offer a way back from an unknown path', async () => {
+    await renderWithStandIn({ path: '/unknown' })
+    await screen.findByText('This page does not exist')
+
+    await pressButton('Go back')
+
+    expect(await screen.findByRole('heading', { name: 'Live' })).toBeOnTheScreen()
+  })
+})
