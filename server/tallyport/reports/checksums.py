@@ -10,15 +10,17 @@ from sqlmodel import Session, SQLModel, col, func, select, union_all
 from tallyport.analytics.periods import DateRange, Period
 from tallyport.analytics.selection import Selection, match_date_range
 from tallyport.models.aggregates import (
+    Aggregate,
     DailyAggregate,
     MonthlyAgeBandAggregate,
+    MonthlyAggregate,
     MonthlyCategoryAggregate,
 )
 from tallyport.models.records import MonthlyRecord
 from tallyport.models.zones import Zone
 
 # Without these, deleting a batch and importing it again restores the checksum.
-IGNORED_COLUMNS = {"zone_id", "batch_id", "updated_at"}
+IGNORED_COLUMNS = {"zone_id", "batch_id"}
 
 
 def read_data_checksums(
@@ -30,7 +32,7 @@ def read_data_checksums(
     bounds = DateRange(
         min(period.start_date for period in periods), max(period.end_date for period in periods)
     )
-    statement = union_all(*_select_hashes(Selection(zone), bounds))
+    statement = union_all(*_select_hash_sums(Selection(zone), bounds))
     rows = session.connection().execute(statement).all()
     checksums = {}
     for period in periods:
@@ -39,29 +41,33 @@ def read_data_checksums(
     return checksums
 
 
-def _select_hashes(selection: Selection, bounds: DateRange) -> list[Select[date, Decimal]]:
-    """Cover what a report shows: goods value by day, monthly records, and monthly breakdowns."""
-    day, month = col(DailyAggregate.local_date), col(MonthlyRecord.month)
+def _select_hash_sums(selection: Selection, bounds: DateRange) -> list[Select[date, Decimal]]:
+    """Cover what a report shows: all metrics by month, and goods value by day, category and age."""
+    hashes: dict[type[Aggregate], ColumnElement[Decimal]] = {
+        MonthlyAggregate: _hash_row(MonthlyAggregate),
+        DailyAggregate: _hash_goods_value(DailyAggregate, "local_date"),
+        MonthlyCategoryAggregate: _hash_goods_value(MonthlyCategoryAggregate, "category"),
+        MonthlyAgeBandAggregate: _hash_goods_value(MonthlyAgeBandAggregate, "buyer_age_band"),
+    }
+    month = col(MonthlyRecord.month)
     return [
-        select(day, _hash_columns(day, selection.sum_metric(DailyAggregate)))
-        .where(selection.match_sources(DailyAggregate), match_date_range(DailyAggregate, bounds))
-        .group_by(day),
-        select(month, _sum_row_hashes(MonthlyRecord))
-        .where(selection.match_monthly_records(), month.between(*bounds))
+        select(month, func.sum(_hash_row(MonthlyRecord)))
+        .where(selection.match_overlapping_monthly_records(bounds))
         .group_by(month),
         *(
-            select(col(table.local_date), _sum_row_hashes(table))
+            select(col(table.local_date), func.sum(row_hash))
             .where(selection.match_sources(table), match_date_range(table, bounds))
             .group_by(col(table.local_date))
-            for table in (MonthlyCategoryAggregate, MonthlyAgeBandAggregate)
+            for table, row_hash in hashes.items()
         ),
     ]
 
 
-def _sum_row_hashes(table: type[SQLModel]) -> ColumnElement[Decimal]:
+def _hash_row(table: type[SQLModel]) -> ColumnElement[Decimal]:
     columns = [getattr(table, name) for name in table.model_fields if name not in IGNORED_COLUMNS]
-    return func.sum(_hash_columns(*columns))
+    return func.hashtext(func.row(*columns).cast(Text))
 
 
-def _hash_columns(*columns: object) -> ColumnElement[Decimal]:
-    return func.hashtextextended(func.row(*columns).cast(Text), 0)
+def _hash_goods_value(table: type[Aggregate], key_name: str) -> ColumnElement[Decimal]:
+    """Weight the goods value by the hash of its key, which is cheaper than hashing the row."""
+    return col(table.goods_value) * func.hashtext(getattr(table, key_name).cast(Text))

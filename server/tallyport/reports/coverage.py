@@ -6,6 +6,7 @@ from fractions import Fraction
 
 from sqlmodel import Session, col, select
 
+from tallyport.analytics.analysis.groups import has_monthly_totals
 from tallyport.analytics.comparisons import Comparison, PeriodFigures
 from tallyport.analytics.coverage import list_record_dates
 from tallyport.analytics.periods import DateRange, Period, PeriodType
@@ -45,14 +46,12 @@ def read_coverage(
         is_uneven = min(shares) < max(shares) * MIN_EVEN_COVERAGE_RATIO
         return ComparisonCoverage(current=current, earlier=earlier, is_uneven=is_uneven)
 
-    comparisons = filter(None, [figures.previous, figures.year_earlier])
-    totals = [figures.total, *(comparison.earlier for comparison in comparisons)]
     return ReportCoverage(
         period=count_days(period.date_range),
         previous=compare_ranges(figures.previous),
         year_earlier=compare_ranges(figures.year_earlier),
         data_through_date=covered_dates[-1],
-        has_monthly_totals=any(total.has_monthly_total for total in totals),
+        has_monthly_totals=has_monthly_totals(figures),
     )
 
 
@@ -66,7 +65,7 @@ def _read_monthly_total_dates(
 ) -> set[date]:
     """Return every date of the months within `bounds` that have a monthly record."""
     month = col(MonthlyRecord.month)
-    statement = select(month).where(selection.match_monthly_records(), month.between(*bounds))
+    statement = select(month).where(selection.match_overlapping_monthly_records(bounds))
     return {
         day
         for start_date in session.exec(statement.distinct())

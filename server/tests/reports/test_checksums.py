@@ -37,11 +37,17 @@ def test_only_counted_record_of_period_marks_report(
 
 @pytest.mark.parametrize(
     ("correction", "expected"),
-    [({}, False), ({"category": "Food"}, True), ({"buyer_age_band": "55+"}, True)],
+    [
+        ({}, False),
+        ({"category": "Food"}, True),
+        ({"buyer_age_band": "55+"}, True),
+        ({"occurred_at": "2026-03-06"}, True),
+        ({"tax_paid": 11}, True),
+    ],
 )
 def test_reimport_marks_report_only_if_it_differs(client, session, zone, correction, expected):
     session.exec(delete(TradeRecord))
-    add_trade_record(session, zone, "2026-03-05", **correction)
+    add_trade_record(session, zone, **{"occurred_at": "2026-03-05"} | correction)
 
     assert has_data_changed(client) is expected
 

@@ -1,9 +1,18 @@
 import re
+from datetime import date
 
 import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
 
+from tallyport.analytics.periods import Period
 from tests.analytics.analysis.factories import add_category_sales
-from tests.analytics.factories import add_daily_records, add_monthly_records, add_trade_record
+from tests.analytics.factories import (
+    add_daily_records,
+    add_monthly_records,
+    add_trade_record,
+    add_trade_records,
+)
 from tests.factories import create_zone
 from tests.forecast.factories import add_done_forecast
 from tests.reports.queries import generate_report
@@ -142,3 +151,39 @@ def test_user_text_is_escaped(create_client, session):
     assert text.startswith("###### \\*Zone\\* \\#\n")
     assert "| \\<b\\>A\\</b\\> \\| B | 100.00 |" in text
     assert "9% \\`\\`\\`chart:trend {{ 1 }}\n" in text
+
+
+AMOUNTS = st.sampled_from(["0", "0.004", "100", "999999999999"])
+DATES = st.sampled_from(["2025-04-05", "2026-01-31", "2026-03-05", "2026-04-05", "2026-04-20"])
+TRADE_ROWS = st.fixed_dictionaries(
+    {
+        "occurred_at": DATES,
+        "direction": st.sampled_from(["import", "export"]),
+        "category": st.sampled_from(["A", "B"]),
+        "buyer_age_band": st.sampled_from(["<18", "unknown"]),
+        "order_count": st.sampled_from([0, 3]),
+        "goods_value": AMOUNTS,
+        "tax_paid": AMOUNTS,
+    }
+)
+
+
+@settings(max_examples=15)
+@given(
+    rows=st.lists(TRADE_ROWS, min_size=1, max_size=8),
+    monthly_total_month=st.sampled_from([None, "2025-04", "2026-03", "2026-04"]),
+    period_type=st.sampled_from(["month", "quarter", "year"]),
+)
+def test_any_data_gives_complete_sentences(
+    create_client, session, rows, monthly_total_month, period_type
+):
+    zone = create_zone(session)
+    add_trade_records(session, zone, rows)
+    if monthly_total_month:
+        add_monthly_records(session, zone, monthly_total_month, [100])
+    period = Period.from_date(period_type, date.fromisoformat(rows[0]["occurred_at"]))
+
+    text = generate_text(create_client(zone), period.key)
+
+    paragraphs = [block for block in text.split("\n\n") if block[0] not in "#|`"]
+    assert [paragraph for paragraph in paragraphs if paragraph.strip()[-1] not in ".。"] == []

@@ -49,6 +49,13 @@ class Group(NamedTuple):
     has_monthly_total: bool = False
 
 
+def has_monthly_totals(figures: PeriodFigures) -> bool:
+    """Whether the period, or a range that it is compared with, has a monthly total."""
+    comparisons = filter(None, [figures.previous, figures.year_earlier])
+    totals = [figures.total, *(comparison.earlier for comparison in comparisons)]
+    return any(total.has_monthly_total for total in totals)
+
+
 def build_period_group(
     figures: PeriodFigures, today: date, direction: Direction | None = None
 ) -> Group:

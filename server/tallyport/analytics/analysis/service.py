@@ -13,6 +13,7 @@ from tallyport.analytics.analysis.group_readers import (
 from tallyport.analytics.analysis.groups import (
     build_items,
     build_period_group,
+    has_monthly_totals,
     list_declining_categories,
 )
 from tallyport.analytics.analysis.period_options import (
@@ -27,12 +28,11 @@ from tallyport.analytics.analysis.schemas import (
     Dimension,
 )
 from tallyport.analytics.arithmetic import round_value
-from tallyport.analytics.comparisons import read_period_figures
+from tallyport.analytics.comparisons import PeriodFigures, read_period_figures
 from tallyport.analytics.coverage import list_record_dates
 from tallyport.analytics.periods import Period, PeriodType
 from tallyport.analytics.schemas import ComparisonResponse
 from tallyport.analytics.selection import Selection
-from tallyport.analytics.totals import read_totals
 from tallyport.models.zones import Zone
 
 
@@ -72,8 +72,8 @@ def _read_figures(
     reference_date = date.max if query.compare_whole_period else today
     has_month_buckets = query.dimension == Dimension.TIME and period.type != PeriodType.MONTH
     selection = replace(selection, trade_records_only=not has_month_buckets)
-    [figures] = read_period_figures(
-        session, selection=selection, periods=[period], today=reference_date
+    figures, excludes_monthly_totals = _read_total(
+        session, selection=selection, period=period, today=reference_date
     )
     read_dimension = partial(read_groups, session, selection=selection, figures=figures)
     categories = read_dimension(dimension=Dimension.CATEGORY)
@@ -91,20 +91,28 @@ def _read_figures(
         groups = [group for group in groups if group.value is not None]
 
     record_dates = list_record_dates(session, selection=selection, date_range=period.date_range)
-    has_monthly_total = _has_monthly_total(session, selection=selection, period=period)
     return AnalysisFigures(
         total=round_value(figures.total.value, query.metric),
         previous=ComparisonResponse.from_comparison(figures.previous, query.metric),
         year_earlier=ComparisonResponse.from_comparison(figures.year_earlier, query.metric),
         day_count=period.date_range.day_count,
         recorded_day_count=len(record_dates),
-        excludes_monthly_totals=has_monthly_total and not figures.total.has_monthly_total,
+        excludes_monthly_totals=excludes_monthly_totals,
         items=build_items(groups, query.metric),
         declining_categories=list_declining_categories(categories, query.metric),
     )
 
 
-def _has_monthly_total(session: Session, *, selection: Selection, period: Period) -> bool:
-    unfiltered = replace(selection, source=None, category=None, trade_records_only=False)
-    totals = read_totals(session, selection=unfiltered, ranges=[period.date_range])
-    return totals[period.date_range].has_monthly_total
+def _read_total(
+    session: Session, *, selection: Selection, period: Period, today: date
+) -> tuple[PeriodFigures, bool]:
+    """Return the total of `selection`, and whether it leaves out a monthly total of the period."""
+    read_figures = partial(read_period_figures, session, periods=[period], today=today)
+    zone_selection = replace(selection, source=None, category=None, trade_records_only=False)
+    [zone_figures] = read_figures(selection=zone_selection)
+    # Without monthly totals, the zone's figures are already those of its trade records.
+    drops_monthly_totals = selection.trade_records_only and has_monthly_totals(zone_figures)
+    if not (selection.source or selection.category or drops_monthly_totals):
+        return zone_figures, False
+    [figures] = read_figures(selection=selection)
+    return figures, zone_figures.total.has_monthly_total
