@@ -1,4 +1,5 @@
 import { createPage } from '../page'
+import { SAMPLE_ZONE } from './zones'
 
 const FIGURE = {
   value: '110.00',
@@ -36,6 +37,7 @@ Goods value by day
 
 export const SAMPLE_REPORT = {
   id: '00000000-0000-4000-8000-00000000e001',
+  zoneId: SAMPLE_ZONE.id,
   periodType: 'month',
   periodKey: '2026-03',
   version: 1,
@@ -93,27 +95,20 @@ const PERIODS = {
   year: { periodKeys: ['2026', '2025'], defaultPeriodKey: '2025' },
 }
 
-function getReport({ state, query }) {
-  return { ...state.report, zoneId: query.zoneId }
-}
-
 /** The zone has at most one report. */
 export function createState() {
   return { report: SAMPLE_REPORT }
 }
 
 export const routes = [
-  {
-    route: 'GET /reports',
-    handle: (request) => createPage(request.state.report ? [getReport(request)] : []),
-  },
+  { route: 'GET /reports', handle: ({ state }) => createPage(state.report ? [state.report] : []) },
   { route: 'GET /reports/periods', handle: () => PERIODS },
-  { route: 'GET /reports/{report_id}', handle: getReport },
+  { route: 'GET /reports/{report_id}', handle: ({ state }) => state.report ?? SAMPLE_REPORT },
   {
     route: 'POST /reports',
-    handle(request) {
-      request.state.report = SAMPLE_REPORT
-      return getReport(request)
+    handle({ state }) {
+      state.report = SAMPLE_REPORT
+      return state.report
     },
   },
   {

@@ -7,11 +7,13 @@ import { Card, Notice, SectionLabel, Stack, Text } from '@/components/common'
 import { Markdown } from '@/components/markdown/Markdown'
 import { useFormatter } from '@/hooks/useFormatter'
 import { colors, spacing, typography } from '@/theme'
+import { estimateTextWidth } from '@/utils/textWidth'
 
 import { buildReportChart } from './reportCharts'
 import { parseReportDocument } from './reportDocument'
 import { ReportTable } from './ReportTable'
 
+const MAX_TITLE_WIDTH = 300
 const CHART_COMPONENTS = { series: Chart, rankedBars: RankedBars, donut: DonutChart }
 const MARKDOWN_STYLES = {
   prose: { body: { fontSize: 14, lineHeight: 21 } },
@@ -38,11 +40,12 @@ function ReportBlock({ block, summary }) {
 }
 
 function OpeningCard({ label, section }) {
+  const isLongTitle = estimateTextWidth(section.title, typography.title.fontSize) > MAX_TITLE_WIDTH
   return (
     <Card>
       <Stack gap={spacing.xs}>
         <Text variant="label">{label}</Text>
-        <Text variant="title" role="heading">
+        <Text variant={isLongTitle ? 'header' : 'title'} role="heading">
           {section.title}
         </Text>
       </Stack>

@@ -5,16 +5,28 @@ import { estimateTextWidth } from '@/utils/textWidth'
 
 import { isChangeColumn, parseChangePercent } from './reportDocument'
 
-const NAME_COLUMN_WIDTH = 84
-const MIN_COLUMN_WIDTH = 64
+const NAME_WRAP_WIDTH = 80
+const MIN_COLUMN_WIDTH = 52
+const COLUMN_SPACING = 11
+const BADGE_PADDING = 16
 const MAX_PHONE_COLUMN_COUNT = 4
 const VALUE_INDEX = 1
 const DETAIL_INDEX = 2
 
-function estimateColumnWidth({ rows }, columnIndex) {
-  if (columnIndex === 0) return NAME_COLUMN_WIDTH
-  const widths = rows.map((row) => estimateTextWidth(row[columnIndex], typography.small.fontSize))
-  return Math.max(MIN_COLUMN_WIDTH, ...widths)
+function estimateCellWidth(text, columnIndex) {
+  if (columnIndex > 0 && parseChangePercent(text)) {
+    return estimateTextWidth(text, typography.label.fontSize) + BADGE_PADDING
+  }
+  const width = estimateTextWidth(text, typography.small.fontSize)
+  return columnIndex === 0 ? Math.min(width, NAME_WRAP_WIDTH) : width
+}
+
+function estimateColumnWidth({ header, rows }, columnIndex) {
+  return Math.max(
+    MIN_COLUMN_WIDTH,
+    estimateTextWidth(header[columnIndex], typography.label.fontSize),
+    ...rows.map((row) => estimateCellWidth(row[columnIndex], columnIndex)),
+  )
 }
 
 function StackedCell({ value, detail }) {
@@ -56,7 +68,7 @@ export function ReportTable({ table }) {
     <Table
       columns={columns}
       rows={table.rows.map((row, index) => ({ key: index, cells: row.map(renderCell) }))}
-      minWidth={columns.reduce((width, column) => width + column.flex, 0)}
+      minWidth={columns.reduce((width, column) => width + column.flex + COLUMN_SPACING, 0)}
     />
   )
 }

@@ -1,7 +1,9 @@
 import { colors, tones } from '@/theme'
 
 const CHINESE_FONT_FAMILY = "'PingFang SC', 'Noto Sans CJK SC', sans-serif"
-const FONT_FAMILY = `-apple-system, Roboto, Inter, ${CHINESE_FONT_FAMILY}`
+// These have tabular digits by default. The substitute glyphs of `tabular-nums` cannot be searched
+// or copied in some PDF readers.
+const FONT_FAMILY = `'Helvetica Neue', Roboto, Arial, ${CHINESE_FONT_FAMILY}`
 const FOOTER_STYLE = `font: 10px ${FONT_FAMILY}; color: ${colors.muted};`
 
 const CONTENT_RULES = `
@@ -65,7 +67,6 @@ table {
 th, td { padding: 3px 10px; text-align: right; }
 th { background: ${colors.page}; font-size: 11px; color: ${colors.primaryDark}; }
 td { border-bottom: 1px solid ${colors.border}; }
-td + td { font-variant-numeric: tabular-nums; }
 td:nth-child(2) { font-weight: 600; }
 tr > :first-child { width: 32%; text-align: left; }
 .columns { display: flex; align-items: flex-start; gap: 20px; }
