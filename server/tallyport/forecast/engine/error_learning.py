@@ -9,6 +9,8 @@ from tallyport.forecast.engine.types import HORIZON_MONTHS
 
 # The features need a year of innovations, and the first month has none.
 FIRST_ORIGIN_INDEX = 13
+# Factors are weak predictors; a smaller input makes the weight penalty shrink them more.
+FACTOR_SCALE = 0.3
 
 
 def correct_forecast(
@@ -41,7 +43,7 @@ def _compute_errors(process: GaussianProcess, innovations: FloatArray, origin: i
 def _build_features(innovations: FloatArray, factors: FloatArray, origin: int) -> FloatArray:
     """Return one row per horizon, from the months before `origin` only."""
     last_year = innovations[origin - 12 : origin]
-    recent_factors = factors[origin - 3 : origin].mean(axis=0)
+    recent_factors = FACTOR_SCALE * factors[origin - 3 : origin].mean(axis=0)
     shared_features = [last_year[-1], last_year[-3:].mean(), last_year.mean(), *recent_factors]
     horizons = np.linspace(-1, 1, HORIZON_MONTHS)
     return np.column_stack([horizons, last_year, np.tile(shared_features, (HORIZON_MONTHS, 1))])

@@ -52,7 +52,7 @@ def estimate_factor_effect(process: GaussianProcess, factors: Factors) -> Effect
 
 def _compute_components(columns: list[FloatArray], month_count: int) -> FloatArray:
     if not columns:
-        return np.empty((month_count, 0))
+        return np.zeros((month_count, FACTOR_COUNT))
     changes = np.column_stack(columns).clip(-MAX_STANDARDISED_CHANGE, MAX_STANDARDISED_CHANGE)
     fitted_changes = changes[:-HORIZON_MONTHS]
     component_count = min(FACTOR_COUNT, int(np.linalg.matrix_rank(fitted_changes)))

@@ -30,8 +30,8 @@ from tallyport.forecast.engine.types import (
 )
 
 INTERVAL_Z_SCORE = 1.2816
-# The ensemble's errors are smaller than the base model's standard deviation implies.
-INTERVAL_SCALE = 0.9
+# Real errors have heavier tails than a normal distribution, so their central 80% is narrower.
+INTERVAL_SCALE = 0.85
 
 
 def compute_forecast(forecast_input: ForecastInput) -> ForecastResult:

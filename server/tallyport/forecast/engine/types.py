@@ -50,7 +50,10 @@ class DriverDirection(StrEnum):
 
 @dataclass(frozen=True)
 class SeriesInput:
-    """One external series. Only a `CALENDAR` series is read past the last fitted month."""
+    """One external series. A missing month is absent from `values`, or NaN.
+
+    Only a `CALENDAR` series is read past the last fitted month.
+    """
 
     key: str
     kind: SeriesKind

@@ -137,3 +137,13 @@ def test_drivers_are_ranked_relative_to_the_largest():
 
 def test_effect_under_one_percent_is_not_a_driver():
     assert rank_drivers([Effect(DriverKind.COMMON_FACTORS, np.full(12, 0.009))]) == []
+
+
+def test_series_that_shares_one_shock_is_not_a_driver():
+    shock = np.ones(75)
+    shock[40:44] = [0.8, 0.6, 0.7, 0.85]
+    series = build_series("shocked", build_random_walk(seed=7, month_count=72) * shock[3:] ** 4)
+
+    prediction = compute_prediction(TARGET[:72] * shock[:72], [series])
+
+    assert "shocked" not in [driver.series_key for driver in prediction.drivers]
