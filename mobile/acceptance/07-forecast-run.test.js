@@ -1,6 +1,6 @@
-import { fireEvent, screen, within } from '@testing-library/react-native'
+import { screen, within } from '@testing-library/react-native'
 
-import { selectChartPoint } from '@dev/testing/controls'
+import { pressButton, selectChartPoint } from '@dev/testing/controls'
 import { buildMonthlyTotalsCsv } from '@dev/testing/monthlyTotalsCsv'
 import { renderWithServer } from '@dev/testing/renderApp'
 import { createSteward, importCsv } from '@dev/testing/serverAccounts'
@@ -12,7 +12,7 @@ test('a run on 72 months shows queued, running and done, and draws 12 points wit
   await importCsv(steward, buildMonthlyTotalsCsv(72), 'macro')
   await renderWithServer({ account: steward, path: '/forecast' })
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Run forecast' }))
+  await pressButton('Run forecast')
 
   await screen.findByText('Predicted, Jan – Dec 2026', {}, { timeout: RUN_TIMEOUT_MS })
   expect(screen.getByTestId('run-steps')).toHaveTextContent(

@@ -55,6 +55,7 @@ export function ForecastChartCard({ forecast }) {
         label={t('forecast.chart.label')}
         metric={metric}
         height={isTablet ? CHART_HEIGHTS.tablet : CHART_HEIGHTS.phone}
+        hasZeroBaseline={range === 'full'}
         {...buildForecastChart({ actuals, points }, t)}
       />
       <SegmentedControl options={rangeOptions} value={range} onChange={setRange} />

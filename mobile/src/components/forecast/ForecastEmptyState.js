@@ -2,20 +2,20 @@ import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import { Chart } from '@/components/charts'
-import { Card, EmptyState } from '@/components/common'
+import { Card, Columns, EmptyState } from '@/components/common'
 import { usePermissions } from '@/hooks/usePermissions'
 
 import { buildActualPoints, buildActualSeries } from './forecastChart'
 import { RunPanel } from './RunPanel'
 
-export function ForecastEmptyState({ forecast }) {
+function NextSteps({ forecast }) {
   const { t } = useTranslation()
   const { canManageZone } = usePermissions()
-  const { actuals, eligibility, metric } = forecast
-  const stewardMessageKey = eligibility.canRun ? 'forecast.empty.ready' : 'forecast.empty.needsData'
+  const { canRun } = forecast.eligibility
+  const stewardMessageKey = canRun ? 'forecast.empty.ready' : 'forecast.empty.needsData'
   const importAction = {
     label: t('forecast.empty.openImport'),
-    onPress: () => router.push('/imports'),
+    onPress: () => router.push('/imports?type=macro'),
   }
 
   return (
@@ -24,22 +24,30 @@ export function ForecastEmptyState({ forecast }) {
         icon="chart-timeline-variant-shimmer"
         title={t('forecast.empty.title')}
         message={t(canManageZone ? stewardMessageKey : 'forecast.empty.member')}
-        secondaryAction={canManageZone && !eligibility.canRun ? importAction : undefined}
+        secondaryAction={canManageZone && !canRun ? importAction : undefined}
       />
       <RunPanel forecast={forecast} />
-      {eligibility.monthCount > 0 && (
-        <Card
-          title={t('forecast.empty.historyTitle')}
-          caption={t(`forecast.source.${eligibility.scope}`)}
-        >
-          <Chart
-            label={t('forecast.empty.historyTitle')}
-            metric={metric}
-            points={buildActualPoints(actuals)}
-            series={[buildActualSeries(t)]}
-          />
-        </Card>
-      )}
     </>
   )
+}
+
+function HistoryCard({ forecast: { actuals, eligibility, metric } }) {
+  const { t } = useTranslation()
+  const title = t('forecast.empty.historyTitle')
+  return (
+    <Card title={title} caption={t(`forecast.source.${eligibility.scope}`)}>
+      <Chart
+        label={title}
+        metric={metric}
+        points={buildActualPoints(actuals)}
+        series={[buildActualSeries(t)]}
+      />
+    </Card>
+  )
+}
+
+export function ForecastEmptyState({ forecast }) {
+  const nextSteps = <NextSteps forecast={forecast} />
+  if (forecast.eligibility.monthCount === 0) return nextSteps
+  return <Columns left={nextSteps} right={<HistoryCard forecast={forecast} />} />
 }

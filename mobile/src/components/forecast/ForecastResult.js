@@ -33,10 +33,11 @@ export function ForecastResult({ forecast }) {
         </Notice>
       )}
       {result.scope === 'macro' && <Notice>{t('forecast.nationalNotice')}</Notice>}
-      <ForecastChartCard forecast={forecast} />
       <Columns
+        leftFlex={1.25}
         left={
           <>
+            <ForecastChartCard forecast={forecast} />
             <StatRow items={stats} />
             <DriversCard drivers={result.drivers} />
             <RunPanel forecast={forecast} />

@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native'
 
 import { createStandInApi } from '@dev/stand-in'
-import { selectChartPoint } from '@dev/testing/controls'
+import { pressButton, selectChartPoint } from '@dev/testing/controls'
 import { renderWithStandIn } from '@dev/testing/renderApp'
 
 const NO_RESULT = { result: null, points: [], mape: null, variablesUsed: null, latestRun: null }
@@ -13,10 +13,6 @@ function openForecast({ role = 'steward', forecast, result, run, ...options } = 
   Object.assign(api.state.forecast.latestRun, run)
   Object.assign(api.state.forecast, forecast)
   return renderWithStandIn({ api, path: '/forecast', ...options })
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }))
 }
 
 describe('result', () => {
