@@ -38,6 +38,17 @@ module.exports = [
     prepare: (tools) => chooseFile(tools, FILE),
   },
   {
+    name: 'imports-preview-rows',
+    path: '/imports',
+    createAccount: createSteward,
+    async prepare(tools) {
+      await chooseFile(tools, FILE)
+      await tools.page
+        .getByRole('button', { name: tools.t('imports.allRejectedRows') })
+        .evaluate((element) => element.scrollIntoView())
+    },
+  },
+  {
     name: 'imports-invalid-file',
     path: '/imports',
     prepare: (tools) =>

@@ -30,7 +30,6 @@ const POINTS = [
   { month: '2026-03', value: '7.2' },
 ]
 const LAST_RUN = {
-  metric: 'goodsValue',
   finishedAt: '2026-04-02T10:00:00+08:00',
   variablesUsed: 1,
   variablesDropped: 1,

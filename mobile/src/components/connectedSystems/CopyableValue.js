@@ -34,5 +34,5 @@ export function CopyableValue({ label, copyLabel, value }) {
 
 const styles = StyleSheet.create({
   box: { paddingLeft: spacing.md, borderRadius: radii.control, backgroundColor: colors.divider },
-  value: { flex: 1, paddingVertical: spacing.sm },
+  value: { flex: 1, minWidth: 0, paddingVertical: spacing.sm },
 })

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { getErrorMessage } from '@/api/errors'
 import { revokeIngestKey } from '@/api/ingestKeys'
-import { IconButton, ListRow, Text, useConfirm, useToast } from '@/components/common'
+import { Button, ListRow, Text, useConfirm, useToast } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useZoneMutation } from '@/hooks/useZoneMutation'
 import { colors } from '@/theme'
@@ -43,10 +43,11 @@ export function IngestKeyRow({ ingestKey }) {
         </>
       }
       trailing={
-        <IconButton
-          icon="key-remove"
-          label={t('connectedSystems.revokeLabel', { name })}
-          color={colors.danger}
+        <Button
+          variant="text"
+          label={t('connectedSystems.revoke')}
+          accessibilityLabel={t('connectedSystems.revokeLabel', { name })}
+          textColor={colors.danger}
           disabled={revocation.isDisabled}
           onPress={revokeKey}
         />

@@ -7,9 +7,10 @@ import {
   CardHeader,
   CardList,
   EmptyState,
+  Notice,
   QueryState,
   SearchField,
-  Text,
+  StatRow,
 } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
 
@@ -20,25 +21,26 @@ const MAX_SEARCH_LENGTH = 200
 
 function LastRunSummary({ lastRun }) {
   const { t } = useTranslation()
-  const { formatDate } = useFormatter()
-  if (!lastRun) return <Text variant="caption">{t('externalSeries.noRun')}</Text>
+  const { formatNumber, formatShortDate } = useFormatter()
+  if (!lastRun) return <Notice>{t('externalSeries.noRun')}</Notice>
   return (
-    <Text variant="caption">
-      {t('externalSeries.lastRun', {
-        ...lastRun,
-        metric: t(`terms.metric.${lastRun.metric}`),
-        date: formatDate(lastRun.finishedAt),
-      })}
-    </Text>
+    <StatRow
+      items={[
+        { label: t('externalSeries.lastRun'), value: formatShortDate(lastRun.finishedAt) },
+        { label: t('externalSeries.usedCount'), value: formatNumber(lastRun.variablesUsed) },
+        { label: t('externalSeries.droppedCount'), value: formatNumber(lastRun.variablesDropped) },
+      ]}
+    />
   )
 }
 
 export function SeriesList({ query, searchText, onSearchTextChange, selectedId, onSelect }) {
   const { t } = useTranslation()
   const [expansionByGroup, setExpansionByGroup] = useState({})
+  const isSearching = searchText.trim() !== ''
   const items = buildListItems(
     query.data?.items ?? [],
-    (groupKey) => expansionByGroup[groupKey] ?? searchText.trim() !== '',
+    (groupKey) => expansionByGroup[groupKey] ?? isSearching,
   )
 
   function handleSearchTextChange(text) {
@@ -74,7 +76,7 @@ export function SeriesList({ query, searchText, onSearchTextChange, selectedId, 
             placeholder={t('externalSeries.search')}
             maxLength={MAX_SEARCH_LENGTH}
           />
-          {query.data && <LastRunSummary lastRun={query.data.lastRun} />}
+          {query.data && !isSearching && <LastRunSummary lastRun={query.data.lastRun} />}
         </>
       }
       cardHeader={

@@ -13,6 +13,7 @@ const KIND_ICONS = {
 
 export function ProviderRow({ group, onPress }) {
   const { t, i18n } = useTranslation()
+  const { formatDate } = useFormatter()
   return (
     <Touchable aria-expanded={group.isExpanded} onPress={onPress} style={styles.providerRow}>
       <IconDisc icon={KIND_ICONS[group.kind]} />
@@ -21,7 +22,10 @@ export function ProviderRow({ group, onPress }) {
           {group.provider?.[i18n.language] ?? t('externalSeries.ownSeries')}
         </Text>
         <Text variant="caption">
-          {`${t(`externalSeries.kinds.${group.kind}`)} · ${t('externalSeries.seriesCount', { count: group.seriesCount })}`}
+          {t('externalSeries.groupSummary', {
+            count: group.seriesCount,
+            date: formatDate(group.lastSyncedAt),
+          })}
         </Text>
       </Stack>
       <Icon name={group.isExpanded ? 'chevron-up' : 'chevron-down'} />

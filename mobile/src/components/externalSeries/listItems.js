@@ -12,7 +12,17 @@ export function buildListItems(seriesList, isExpanded) {
 
   return [...groups].flatMap(([key, members]) => {
     const { kind, provider } = members[0]
-    const group = { kind, provider, seriesCount: members.length, isExpanded: isExpanded(key) }
+    const lastSyncedAt = members
+      .map((series) => series.lastSyncedAt)
+      .sort()
+      .at(-1)
+    const group = {
+      lastSyncedAt,
+      kind,
+      provider,
+      seriesCount: members.length,
+      isExpanded: isExpanded(key),
+    }
     const rows = group.isExpanded ? members.map((series) => ({ key: series.id, series })) : []
     return [{ key, group }, ...rows]
   })

@@ -32,6 +32,7 @@ function UploadProgress({ fraction }) {
 function UploadError({ error, onRetry }) {
   const { t } = useTranslation()
   const isOnline = useIsOnline()
+  const columns = error.details?.columns?.map((column) => t(`imports.headers.${column}`))
   const action =
     error.status === INVALID_FILE_STATUS
       ? { label: t('imports.chooseAnotherFile'), onPress: () => router.back() }
@@ -41,7 +42,7 @@ function UploadError({ error, onRetry }) {
       icon="file-alert-outline"
       tone="red"
       title={t('imports.nothingImported')}
-      message={getErrorMessage(error, t)}
+      message={getErrorMessage({ code: error.code, details: { ...error.details, columns } }, t)}
       action={action}
     />
   )
@@ -50,19 +51,32 @@ function UploadError({ error, onRetry }) {
 function DraftPreview({ draft }) {
   const upload = useImportUpload(draft)
   const { preview, error } = upload
-  const isUploading = !preview && !error
-  const footer = preview ? (
-    <CommitFooter key={preview.id} preview={preview} onRepeatUpload={upload.repeatUpload} />
-  ) : (
-    isUploading && <UploadProgress fraction={upload.uploadedFraction} />
-  )
+  const fileCard = <PickedFileCard draft={draft} upload={upload} />
 
+  if (preview) {
+    return (
+      <Screen
+        isWide
+        footer={
+          <CommitFooter key={preview.id} preview={preview} onRepeatUpload={upload.repeatUpload} />
+        }
+      >
+        <PreviewResult preview={preview} fileCard={fileCard} />
+      </Screen>
+    )
+  }
+  if (error) {
+    return (
+      <Screen>
+        {fileCard}
+        <UploadError error={error} onRetry={upload.repeatUpload} />
+      </Screen>
+    )
+  }
   return (
-    <Screen isWide footer={footer}>
-      <PickedFileCard draft={draft} upload={upload} />
-      {isUploading && <LeadingRowsCard file={draft.file} />}
-      {error && <UploadError error={error} onRetry={upload.repeatUpload} />}
-      {preview && <PreviewResult preview={preview} />}
+    <Screen isWide footer={<UploadProgress fraction={upload.uploadedFraction} />}>
+      {fileCard}
+      <LeadingRowsCard file={draft.file} />
     </Screen>
   )
 }

@@ -25,12 +25,13 @@ function TotalsCard({ totals }) {
   )
 }
 
-export function PreviewResult({ preview }) {
+export function PreviewResult({ preview, fileCard }) {
   return (
     <Columns
       rightFlex={2}
       left={
         <>
+          {fileCard}
           <RowCountTiles batch={preview} />
           {preview.totals && <TotalsCard totals={preview.totals} />}
           <PreviewNotices preview={preview} />

@@ -4,29 +4,36 @@ import { useTranslation } from 'react-i18next'
 import { Button, Card, Table } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
 
-import { InvalidCellBadge } from './InvalidCellBadge'
-import { describeRowErrors, formatCell, getColumnTitle, isNumericColumn } from './rowText'
+import { InvalidCell } from './InvalidCell'
+import {
+  describeRowErrors,
+  formatCell,
+  getColumnTitle,
+  getInvalidColumn,
+  isNumericColumn,
+} from './rowText'
 
 /** Minimum widths, in display order. A phone shows the first five columns without scrolling. */
 const COLUMN_WIDTHS = {
-  line: 40,
+  line: 32,
   seriesCode: 120,
-  occurredAt: 88,
-  month: 70,
-  direction: 66,
-  orderCount: 56,
-  goodsValue: 90,
+  occurredAt: 94,
+  month: 76,
+  direction: 60,
+  orderCount: 48,
+  goodsValue: 82,
   value: 90,
-  freightKg: 80,
-  taxPaid: 80,
+  freightKg: 64,
+  taxPaid: 68,
   scope: 84,
-  source: 88,
-  category: 140,
-  buyerAgeBand: 90,
+  source: 84,
+  category: 130,
+  buyerAgeBand: 88,
   recordId: 130,
   label: 180,
   provider: 140,
 }
+const LEFT_ALIGNED_COLUMNS = ['line', 'seriesCode', 'occurredAt', 'month', 'direction']
 const DIGIT_WIDTH = 9
 
 function getColumnWidth(column, rows) {
@@ -41,9 +48,9 @@ export function PreviewRowsCard({ preview }) {
 
   function renderCell({ line, cells, errors }, column) {
     if (column === 'line') return line
-    const isInvalid = errors.some((error) => error.column === column)
+    const isInvalid = errors.map(getInvalidColumn).includes(column)
     return isInvalid ? (
-      <InvalidCellBadge text={cells[column]} />
+      <InvalidCell text={cells[column]} />
     ) : (
       formatCell(column, cells[column], t, formatter)
     )
@@ -61,6 +68,7 @@ export function PreviewRowsCard({ preview }) {
     key,
     title: getColumnTitle(key, t),
     flex: getColumnWidth(key, rows),
+    align: LEFT_ALIGNED_COLUMNS.includes(key) ? 'left' : 'right',
   }))
 
   return (

@@ -18,9 +18,27 @@ import { useFormatter } from '@/hooks/useFormatter'
 import { useZoneInfiniteQuery } from '@/hooks/useZoneInfiniteQuery'
 import { colors, spacing } from '@/theme'
 
-import { InvalidCellBadge } from './InvalidCellBadge'
-import { describeCause, getColumnTitle } from './rowText'
+import { InvalidCell } from './InvalidCell'
+import { describeCause, getColumnTitle, getInvalidColumn } from './rowText'
 import { useShareServerCsv } from './useShareServerCsv'
+
+function RowError({ error, cells }) {
+  const { t } = useTranslation()
+  const column = getInvalidColumn(error)
+  return (
+    <Stack gap={2}>
+      {column && (
+        <Row>
+          <Text variant="smallStrong">{getColumnTitle(column, t)}</Text>
+          <InvalidCell text={cells[column]} />
+        </Row>
+      )}
+      <Text variant="small" color={colors.danger}>
+        {describeCause(error, t)}
+      </Text>
+    </Stack>
+  )
+}
 
 function RejectedRow({ row }) {
   const { t } = useTranslation()
@@ -28,17 +46,7 @@ function RejectedRow({ row }) {
     <Stack accessible gap={spacing.xs} style={styles.row}>
       <Text variant="bodyStrong">{t('imports.line', { line: row.line })}</Text>
       {row.errors.map((error, index) => (
-        <Stack key={index} gap={2}>
-          {error.column && (
-            <Row>
-              <Text variant="smallStrong">{getColumnTitle(error.column, t)}</Text>
-              <InvalidCellBadge text={row.cells[error.column]} />
-            </Row>
-          )}
-          <Text variant="small" color={colors.danger}>
-            {describeCause(error, t)}
-          </Text>
-        </Stack>
+        <RowError key={index} error={error} cells={row.cells} />
       ))}
       <Text variant="caption" numberOfLines={3}>
         {Object.values(row.cells).filter(Boolean).join(' · ')}

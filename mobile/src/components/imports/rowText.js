@@ -26,6 +26,11 @@ export function formatCell(column, value, t, formatter) {
     : value
 }
 
+/** Returns the column whose cell is invalid, or null if the error concerns the whole row. */
+export function getInvalidColumn({ cause, column }) {
+  return cause.startsWith('duplicate_') ? null : column
+}
+
 /** Returns the cause of a rejection, followed by the line or file that a duplicate repeats. */
 export function describeCause({ cause, conflictingLine, conflictingFileName }, t) {
   const causeText = t(`imports.causes.${cause}`)
@@ -39,8 +44,9 @@ export function describeCause({ cause, conflictingLine, conflictingFileName }, t
 export function describeRowErrors({ line, errors }, t) {
   const descriptions = errors.map((error) => {
     const causeText = describeCause(error, t)
-    return error.column
-      ? t('imports.cellError', { line, column: getColumnTitle(error.column, t), causeText })
+    const column = getInvalidColumn(error)
+    return column
+      ? t('imports.cellError', { line, column: getColumnTitle(column, t), causeText })
       : t('imports.rowError', { line, causeText })
   })
   return descriptions.join('\n')
