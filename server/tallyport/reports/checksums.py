@@ -3,12 +3,13 @@
 from collections.abc import Collection
 from datetime import date
 from decimal import Decimal
+from functools import cache
 
-from sqlalchemy import ColumnElement, Select, Text
+from sqlalchemy import ColumnElement, CompoundSelect, Date, Text, bindparam
 from sqlmodel import Session, SQLModel, col, func, select, union_all
 
-from tallyport.analytics.periods import DateRange, Period
-from tallyport.analytics.selection import Selection, match_date_range
+from tallyport.analytics.periods import Period
+from tallyport.enums import Scope
 from tallyport.models.aggregates import (
     Aggregate,
     DailyAggregate,
@@ -29,11 +30,13 @@ def read_data_checksums(
     """Return the sum of the hashes of each period's counted aggregates and monthly records."""
     if not periods:
         return {}
-    bounds = DateRange(
-        min(period.start_date for period in periods), max(period.end_date for period in periods)
-    )
-    statement = union_all(*_select_hash_sums(Selection(zone), bounds))
-    rows = session.connection().execute(statement).all()
+    parameters = {
+        "zone_id": zone.id,
+        "sources": zone.counted_sources,
+        "start_date": min(period.start_date for period in periods),
+        "end_date": max(period.end_date for period in periods),
+    }
+    rows = session.connection().execute(_build_hash_query(), parameters).all()
     checksums = {}
     for period in periods:
         start_date, end_date = period.date_range
@@ -41,7 +44,8 @@ def read_data_checksums(
     return checksums
 
 
-def _select_hash_sums(selection: Selection, bounds: DateRange) -> list[Select[date, Decimal]]:
+@cache
+def _build_hash_query() -> CompoundSelect[date, Decimal]:
     """Cover what a report shows: all metrics by month, and goods value by day, category and age."""
     hashes: dict[type[Aggregate], ColumnElement[Decimal]] = {
         MonthlyAggregate: _hash_row(MonthlyAggregate),
@@ -50,17 +54,20 @@ def _select_hash_sums(selection: Selection, bounds: DateRange) -> list[Select[da
         MonthlyAgeBandAggregate: _hash_goods_value(MonthlyAgeBandAggregate, "buyer_age_band"),
     }
     month = col(MonthlyRecord.month)
-    return [
+    bounds = bindparam("start_date", type_=Date), bindparam("end_date", type_=Date)
+    return union_all(
         select(month, func.sum(_hash_row(MonthlyRecord)))
-        .where(selection.match_overlapping_monthly_records(bounds))
+        .where(MonthlyRecord.zone_id == bindparam("zone_id"), MonthlyRecord.scope == Scope.ZONE)
+        .where(month.between(*bounds))
         .group_by(month),
         *(
             select(col(table.local_date), func.sum(row_hash))
-            .where(selection.match_sources(table), match_date_range(table, bounds))
+            .where(table.zone_id == bindparam("zone_id"), col(table.local_date).between(*bounds))
+            .where(col(table.source).in_(bindparam("sources", expanding=True)))
             .group_by(col(table.local_date))
             for table, row_hash in hashes.items()
         ),
-    ]
+    )
 
 
 def _hash_row(table: type[SQLModel]) -> ColumnElement[Decimal]:

@@ -9,13 +9,15 @@ const NAME_WRAP_WIDTH = 80
 const MIN_COLUMN_WIDTH = 52
 const COLUMN_SPACING = 11
 const BADGE_PADDING = 16
+const MAX_BADGE_WIDTH = 76
 const MAX_PHONE_COLUMN_COUNT = 4
 const VALUE_INDEX = 1
 const DETAIL_INDEX = 2
 
 function estimateCellWidth(text, columnIndex) {
   if (columnIndex > 0 && parseChangePercent(text)) {
-    return estimateTextWidth(text, typography.label.fontSize) + BADGE_PADDING
+    const badgeWidth = estimateTextWidth(text, typography.label.fontSize) + BADGE_PADDING
+    return Math.min(badgeWidth, MAX_BADGE_WIDTH)
   }
   const width = estimateTextWidth(text, typography.small.fontSize)
   return columnIndex === 0 ? Math.min(width, NAME_WRAP_WIDTH) : width

@@ -117,5 +117,5 @@ export function ReportsScreen() {
 }
 
 const styles = StyleSheet.create({
-  actions: { padding: spacing.lg, paddingBottom: 0 },
+  actions: { padding: spacing.lg, paddingBottom: 0, marginBottom: -spacing.md },
 })
