@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native'
 
-import { colors, MIN_TOUCH_SIZE, spacing } from '@/theme'
+import { colors, MIN_TOUCH_SIZE } from '@/theme'
 
 import { Icon } from './Icon'
+import { listRowStyle } from './ListRow'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
@@ -36,13 +37,6 @@ export function ChoiceRow({ type = 'checkbox', label, description, isChecked, on
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: spacing.md,
-    paddingVertical: 10,
-  },
+  row: { ...listRowStyle, minHeight: MIN_TOUCH_SIZE },
   content: { flex: 1 },
 })

@@ -45,15 +45,16 @@ export function ListRow({
   )
 }
 
+export const listRowStyle = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: spacing.md,
+  paddingHorizontal: spacing.md,
+  paddingVertical: 10,
+}
+
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: 56,
-    paddingHorizontal: spacing.md,
-    paddingVertical: 10,
-  },
+  row: { ...listRowStyle, minHeight: 56 },
   selected: { backgroundColor: colors.page },
   content: { flex: 1 },
   value: { maxWidth: '45%' },
