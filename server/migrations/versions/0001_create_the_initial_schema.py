@@ -28,6 +28,7 @@ def upgrade() -> None:
         sa.Column("goods_value", sa.Numeric(), nullable=False),
         sa.Column("freight_kg", sa.Numeric(), nullable=False),
         sa.Column("tax_paid", sa.Numeric(), nullable=False),
+        sa.Column("record_count", sa.BigInteger(), nullable=False),
         sa.Column(
             "buyer_age_band",
             sa.Enum(
@@ -45,6 +46,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.PrimaryKeyConstraint("zone_id", "local_date", "direction", "source", "buyer_age_band"),
+        postgresql_with={"fillfactor": 50},
     )
     op.create_table(
         "bundle_versions",
@@ -69,6 +71,7 @@ def upgrade() -> None:
         sa.Column("goods_value", sa.Numeric(), nullable=False),
         sa.Column("freight_kg", sa.Numeric(), nullable=False),
         sa.Column("tax_paid", sa.Numeric(), nullable=False),
+        sa.Column("record_count", sa.BigInteger(), nullable=False),
         sa.Column("category", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column(
             "buyer_age_band",
@@ -89,6 +92,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint(
             "zone_id", "local_date", "direction", "source", "category", "buyer_age_band"
         ),
+        postgresql_with={"fillfactor": 50},
     )
     op.create_table(
         "category_aggregates",
@@ -108,8 +112,10 @@ def upgrade() -> None:
         sa.Column("goods_value", sa.Numeric(), nullable=False),
         sa.Column("freight_kg", sa.Numeric(), nullable=False),
         sa.Column("tax_paid", sa.Numeric(), nullable=False),
+        sa.Column("record_count", sa.BigInteger(), nullable=False),
         sa.Column("category", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.PrimaryKeyConstraint("zone_id", "local_date", "direction", "source", "category"),
+        postgresql_with={"fillfactor": 50},
     )
     op.create_table(
         "daily_aggregates",
@@ -129,6 +135,7 @@ def upgrade() -> None:
         sa.Column("goods_value", sa.Numeric(), nullable=False),
         sa.Column("freight_kg", sa.Numeric(), nullable=False),
         sa.Column("tax_paid", sa.Numeric(), nullable=False),
+        sa.Column("record_count", sa.BigInteger(), nullable=False),
         sa.Column(
             "updated_at",
             sqlmodel.sql.sqltypes.UTCDateTime(),
@@ -136,6 +143,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.PrimaryKeyConstraint("zone_id", "local_date", "direction", "source"),
+        postgresql_with={"fillfactor": 50},
     )
     op.create_table(
         "external_points",
@@ -162,9 +170,11 @@ def upgrade() -> None:
         sa.Column("goods_value", sa.Numeric(), nullable=False),
         sa.Column("freight_kg", sa.Numeric(), nullable=False),
         sa.Column("tax_paid", sa.Numeric(), nullable=False),
+        sa.Column("record_count", sa.BigInteger(), nullable=False),
         sa.Column("local_hour", sa.SmallInteger(), nullable=False),
         sa.Column("newest_record_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.PrimaryKeyConstraint("zone_id", "local_date", "direction", "source", "local_hour"),
+        postgresql_with={"fillfactor": 50},
     )
     op.create_table(
         "monthly_age_band_aggregates",
@@ -184,6 +194,7 @@ def upgrade() -> None:
         sa.Column("goods_value", sa.Numeric(), nullable=False),
         sa.Column("freight_kg", sa.Numeric(), nullable=False),
         sa.Column("tax_paid", sa.Numeric(), nullable=False),
+        sa.Column("record_count", sa.BigInteger(), nullable=False),
         sa.Column(
             "buyer_age_band",
             sa.Enum(
@@ -201,6 +212,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.PrimaryKeyConstraint("zone_id", "local_date", "direction", "source", "buyer_age_band"),
+        postgresql_with={"fillfactor": 50},
     )
     op.create_table(
         "monthly_aggregates",
@@ -220,7 +232,9 @@ def upgrade() -> None:
         sa.Column("goods_value", sa.Numeric(), nullable=False),
         sa.Column("freight_kg", sa.Numeric(), nullable=False),
         sa.Column("tax_paid", sa.Numeric(), nullable=False),
+        sa.Column("record_count", sa.BigInteger(), nullable=False),
         sa.PrimaryKeyConstraint("zone_id", "local_date", "direction", "source"),
+        postgresql_with={"fillfactor": 50},
     )
     op.create_table(
         "monthly_category_age_band_aggregates",
@@ -240,6 +254,7 @@ def upgrade() -> None:
         sa.Column("goods_value", sa.Numeric(), nullable=False),
         sa.Column("freight_kg", sa.Numeric(), nullable=False),
         sa.Column("tax_paid", sa.Numeric(), nullable=False),
+        sa.Column("record_count", sa.BigInteger(), nullable=False),
         sa.Column("category", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column(
             "buyer_age_band",
@@ -260,6 +275,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint(
             "zone_id", "local_date", "direction", "source", "category", "buyer_age_band"
         ),
+        postgresql_with={"fillfactor": 50},
     )
     op.create_table(
         "monthly_category_aggregates",
@@ -279,8 +295,10 @@ def upgrade() -> None:
         sa.Column("goods_value", sa.Numeric(), nullable=False),
         sa.Column("freight_kg", sa.Numeric(), nullable=False),
         sa.Column("tax_paid", sa.Numeric(), nullable=False),
+        sa.Column("record_count", sa.BigInteger(), nullable=False),
         sa.Column("category", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.PrimaryKeyConstraint("zone_id", "local_date", "direction", "source", "category"),
+        postgresql_with={"fillfactor": 50},
     )
     op.create_table(
         "one_time_codes",
@@ -310,9 +328,9 @@ def upgrade() -> None:
     )
     op.create_table(
         "trade_records",
-        sa.Column("id", sa.BigInteger(), nullable=False),
-        sa.Column("zone_id", sa.Uuid(), nullable=False),
         sa.Column("batch_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("zone_id", sa.Uuid(), nullable=False),
         sa.Column("record_id", sa.String(collation="C"), nullable=True),
         sa.Column("occurred_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("local_date", sa.Date(), nullable=False),
@@ -348,9 +366,8 @@ def upgrade() -> None:
         sa.Column("goods_value", sa.Numeric(), nullable=False),
         sa.Column("freight_kg", sa.Numeric(), nullable=False),
         sa.Column("tax_paid", sa.Numeric(), nullable=False),
-        sa.PrimaryKeyConstraint("id"),
+        sa.PrimaryKeyConstraint("batch_id", "position"),
     )
-    op.create_index(op.f("ix_trade_records_batch_id"), "trade_records", ["batch_id"], unique=False)
     op.create_index(
         "ix_trade_records_record_id",
         "trade_records",
@@ -867,7 +884,6 @@ def downgrade() -> None:
         table_name="trade_records",
         postgresql_where=sa.text("record_id IS NOT NULL"),
     )
-    op.drop_index(op.f("ix_trade_records_batch_id"), table_name="trade_records")
     op.drop_table("trade_records")
     op.drop_table("rejected_rows")
     op.drop_index(op.f("ix_rate_limit_events_key"), table_name="rate_limit_events")
