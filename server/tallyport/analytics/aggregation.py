@@ -1,112 +1,81 @@
-"""Recomputes the aggregate tables from the trade records."""
+"""Keeps the aggregate tables equal to the sums of the trade records.
+
+The sums of a batch are added or subtracted, so the cost depends on the batch and not on the zone.
+NUMERIC arithmetic is exact, so no error accumulates. The caller holds the zone lock.
+"""
 
 from collections.abc import Collection
-from dataclasses import dataclass, field
 from datetime import date
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Date, DateTime, any_, cast, func, literal, select
-from sqlmodel import Session, col, delete, insert
+from sqlalchemy import ARRAY, ColumnElement, Date, any_, literal
+from sqlmodel import Session, col, delete, select, update
 
-from tallyport.analytics.periods import Period, PeriodType
-from tallyport.enums import Metric
-from tallyport.models.aggregates import (
-    UNKNOWN_HOUR,
-    AgeBandAggregate,
-    Aggregate,
-    CategoryAgeBandAggregate,
-    CategoryAggregate,
-    DailyAggregate,
-    HourlyAggregate,
-    MonthlyAgeBandAggregate,
-    MonthlyAggregate,
-    MonthlyCategoryAgeBandAggregate,
-    MonthlyCategoryAggregate,
-)
+from tallyport.analytics.rollups import RECORD_HOUR, ROLLUPS, build_rollup_statement
+from tallyport.models.aggregates import Aggregate, HourlyAggregate
 from tallyport.models.records import TradeRecord
 
-# With the default of 4MB, PostgreSQL groups a large batch by sorting it on disk.
-ROLLUP_WORK_MEMORY = "64MB"
-
-DatedTable = type[Aggregate] | type[TradeRecord]
-
-
-@dataclass(frozen=True)
-class Rollup:
-    """Fills `output_table` by grouping `input_table` on the primary key of `output_table`."""
-
-    input_table: DatedTable
-    output_table: type[Aggregate]
-    expressions: dict[str, ColumnElement[Any]] = field(default_factory=dict)
-    """The output columns that are neither a metric nor a copy of an input column."""
+# With the default of 4MB, PostgreSQL groups a large batch on disk. JIT compilation of the rollup
+# statement takes longer than its execution.
+ROLLUP_SETTINGS = "SET LOCAL work_mem = '64MB'; SET LOCAL jit = off"
 
 
-# In dependency order. Only the first two scan the trade records.
-DAY_ROLLUPS = (
-    Rollup(
-        TradeRecord,
-        HourlyAggregate,
-        {
-            "local_hour": func.coalesce(TradeRecord.local_hour, UNKNOWN_HOUR),
-            "newest_record_at": func.max(TradeRecord.occurred_at),
-        },
-    ),
-    Rollup(TradeRecord, CategoryAgeBandAggregate),
-    Rollup(CategoryAgeBandAggregate, CategoryAggregate),
-    Rollup(CategoryAgeBandAggregate, AgeBandAggregate),
-    Rollup(AgeBandAggregate, DailyAggregate),
-)
-MONTH_ROLLUPS = (
-    Rollup(
-        CategoryAgeBandAggregate,
-        MonthlyCategoryAgeBandAggregate,
-        {
-            "local_date": func.date_trunc(
-                "month", cast(CategoryAgeBandAggregate.local_date, DateTime)
-            )
-        },
-    ),
-    Rollup(MonthlyCategoryAgeBandAggregate, MonthlyCategoryAggregate),
-    Rollup(MonthlyCategoryAgeBandAggregate, MonthlyAgeBandAggregate),
-    Rollup(MonthlyAgeBandAggregate, MonthlyAggregate),
-)
+def aggregate_records(session: Session, *, batch_id: UUID, first_position: int = 0) -> None:
+    """Add the batch's newly inserted records, from `first_position` on, to every aggregate."""
+    _run_rollups(session, batch_id=batch_id, first_position=first_position, sign=1)
 
 
-def refresh_aggregates(session: Session, *, zone_id: UUID, dates: Collection[date]) -> None:
-    """Recompute every aggregate of the zone-local `dates`. The caller holds the zone lock."""
-    session.connection().exec_driver_sql(f"SET LOCAL work_mem = '{ROLLUP_WORK_MEMORY}'")
-    for rollup in DAY_ROLLUPS:
-        _run_rollup(session, rollup=rollup, zone_id=zone_id, dates=dates)
-    months = {Period.from_date(PeriodType.MONTH, day) for day in dates}
-    month_dates = [day for month in months for day in month.date_range.list_dates()]
-    for rollup in MONTH_ROLLUPS:
-        _run_rollup(session, rollup=rollup, zone_id=zone_id, dates=month_dates)
+def delete_records(session: Session, *, zone_id: UUID, batch_id: UUID) -> None:
+    """Delete the batch's records, and subtract them from every aggregate."""
+    dates = _run_rollups(session, batch_id=batch_id, first_position=0, sign=-1)
+    session.connection().execute(delete(TradeRecord).where(col(TradeRecord.batch_id) == batch_id))
+    _delete_empty_aggregates(session, zone_id=zone_id, dates=dates)
+    _refresh_newest_record_times(session, zone_id=zone_id, dates=dates)
 
 
-def _run_rollup(
-    session: Session, *, rollup: Rollup, zone_id: UUID, dates: Collection[date]
-) -> None:
-    input_table, output_table = rollup.input_table, rollup.output_table
-    statement = insert(output_table)
-    key_names = [column.name for column in statement.table.primary_key]
-    keys = {name: getattr(input_table, name) for name in key_names}
-    sums = {
-        metric.column_name: func.sum(getattr(input_table, metric.column_name)) for metric in Metric
-    }
-    columns = keys | sums | rollup.expressions
-    grouped_rows = (
-        select(*columns.values())
-        .where(_match_dates(input_table, zone_id, dates))
-        .group_by(*(columns[name] for name in key_names))
+def _run_rollups(session: Session, *, batch_id: UUID, first_position: int, sign: int) -> set[date]:
+    """Return the dates of the records that were added or subtracted."""
+    connection = session.connection()
+    connection.exec_driver_sql(ROLLUP_SETTINGS)
+    parameters = {"batch_id": batch_id, "first_position": first_position, "sign": sign}
+    return set(connection.scalars(build_rollup_statement(), parameters))
+
+
+def _delete_empty_aggregates(session: Session, *, zone_id: UUID, dates: set[date]) -> None:
+    """Remove the rows without records, which would otherwise be read as sums of zero."""
+    months = {day.replace(day=1) for day in dates}
+    for rollup in ROLLUPS:
+        table = rollup.output_table
+        is_affected = _match_dates(table, zone_id, months if rollup.is_monthly else dates)
+        session.connection().execute(delete(table).where(is_affected, col(table.record_count) == 0))
+
+
+def _refresh_newest_record_times(session: Session, *, zone_id: UUID, dates: set[date]) -> None:
+    """Look up each hour's newest remaining record: unlike a sum, a maximum cannot be subtracted."""
+    stored_time = col(HourlyAggregate.newest_record_at)
+    newest_time = (
+        select(TradeRecord.occurred_at)
+        .where(
+            TradeRecord.zone_id == HourlyAggregate.zone_id,
+            TradeRecord.local_date == HourlyAggregate.local_date,
+            TradeRecord.occurred_at <= stored_time,
+            TradeRecord.direction == HourlyAggregate.direction,
+            TradeRecord.source == HourlyAggregate.source,
+            HourlyAggregate.local_hour == RECORD_HOUR,
+        )
+        .order_by(col(TradeRecord.occurred_at).desc())
+        .limit(1)
+        .scalar_subquery()
     )
-    session.exec(
-        delete(output_table).where(_match_dates(output_table, zone_id, dates)),
-        execution_options={"synchronize_session": False},
+    session.connection().execute(
+        update(HourlyAggregate)
+        .where(_match_dates(HourlyAggregate, zone_id, dates), stored_time != newest_time)
+        .values(newest_record_at=newest_time)
     )
-    session.exec(statement.from_select(list(columns), grouped_rows))
 
 
-def _match_dates(table: DatedTable, zone_id: UUID, dates: Collection[date]) -> ColumnElement[bool]:
+def _match_dates(
+    table: type[Aggregate], zone_id: UUID, dates: Collection[date]
+) -> ColumnElement[bool]:
     date_array = literal(sorted(dates), ARRAY(Date))
     return (col(table.zone_id) == zone_id) & (col(table.local_date) == any_(date_array))

@@ -20,6 +20,9 @@ class Aggregate(SQLModel):
     In the monthly tables, `local_date` is the first day of the month.
     """
 
+    # The free space lets PostgreSQL update every row within its page, without a new index entry.
+    __table_args__ = ({"postgresql_with": {"fillfactor": 50}},)
+
     zone_id: UUID = Field(primary_key=True)
     local_date: date = Field(primary_key=True)
     direction: Direction = Field(sa_type=create_enum_type(Direction), primary_key=True)
@@ -28,6 +31,7 @@ class Aggregate(SQLModel):
     goods_value: Decimal
     freight_kg: Decimal
     tax_paid: Decimal
+    record_count: int = Field(sa_type=BigInteger)
 
 
 class DailyAggregate(Aggregate, table=True):

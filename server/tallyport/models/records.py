@@ -27,9 +27,10 @@ class TradeRecord(SQLModel, table=True):
         ),
     )
 
-    id: int | None = Field(default=None, primary_key=True, sa_type=BigInteger)
+    batch_id: UUID = Field(primary_key=True)
+    position: int = Field(primary_key=True)
+    """The order in which the batch received its records, from 0."""
     zone_id: UUID
-    batch_id: UUID = Field(index=True)
     record_id: str | None = Field(default=None, sa_type=String(collation="C"))
     occurred_at: datetime
     local_date: date

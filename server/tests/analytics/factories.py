@@ -4,7 +4,7 @@ from datetime import datetime
 from decimal import Decimal
 from zoneinfo import ZoneInfo
 
-from tallyport.analytics.aggregation import refresh_aggregates
+from tallyport.analytics.aggregation import aggregate_records
 from tallyport.analytics.periods import DateRange, Period
 from tallyport.models.imports import BatchStatus, ImportBatch, ImportType
 from tallyport.models.records import MonthlyRecord, TradeRecord
@@ -35,10 +35,10 @@ def parse_range(start_key, end_key=None):
 def add_trade_records(session, zone, rows):
     """Add `rows`. An `occurred_at` without an offset is zone time; a date alone has no hour."""
     batch = create_batch(session, zone, ImportType.TRADE, len(rows))
-    records = [_build_trade_record(zone, batch, **row) for row in rows]
-    session.add_all(records)
+    for position, row in enumerate(rows):
+        session.add(_build_trade_record(zone, batch, position=position, **row))
     session.flush()
-    refresh_aggregates(session, zone_id=zone.id, dates={record.local_date for record in records})
+    aggregate_records(session, batch_id=batch.id)
     session.commit()
     return batch
 

@@ -6,6 +6,10 @@ from sqlalchemy import text
 from sqlmodel import SQLModel
 
 METRIC_NAMES = ("order_count", "goods_value", "freight_kg", "tax_paid")
+AGGREGATE_EXPRESSIONS = {name: f"sum({name})" for name in METRIC_NAMES} | {
+    "record_count": "count(*)",
+    "newest_record_at": "max(occurred_at)",
+}
 
 
 def get_history_total(client, start_date="2026-01-01", end_date="2026-12-31", **overrides):
@@ -46,8 +50,9 @@ def assert_aggregates_match_records(session):
         if table.name.startswith("monthly"):
             expressions["local_date"] = "date_trunc('month', local_date)::date"
         keys = ", ".join(expressions.get(name, name) for name in key_names)
-        sums = ", ".join(f"sum({name})" for name in METRIC_NAMES)
-        expected = session.exec(text(f"SELECT {keys}, {sums} FROM trade_records GROUP BY {keys}"))
-        columns = ", ".join([*key_names, *METRIC_NAMES])
+        value_names = [name for name in AGGREGATE_EXPRESSIONS if name in table.columns]
+        values = ", ".join(AGGREGATE_EXPRESSIONS[name] for name in value_names)
+        expected = session.exec(text(f"SELECT {keys}, {values} FROM trade_records GROUP BY {keys}"))
+        columns = ", ".join([*key_names, *value_names])
         actual = session.exec(text(f"SELECT {columns} FROM {table.name}"))
         assert set(actual) == set(expected), table.name

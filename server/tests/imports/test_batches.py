@@ -39,7 +39,8 @@ def test_date_without_a_time_has_no_hour(client, session):
         client, build_trade_csv({"occurredAt": "2026-03-01"}, {"occurredAt": "2026-03-02 0:00"})
     )
 
-    assert session.exec(select(TradeRecord.local_hour).order_by(TradeRecord.id)).all() == [None, 0]
+    hours = session.exec(select(TradeRecord.local_hour).order_by(TradeRecord.position)).all()
+    assert hours == [None, 0]
 
 
 def test_category_sales_are_imports_of_the_mall(client):

@@ -1,9 +1,9 @@
 import pytest
-from sqlmodel import delete
 
-from tallyport.models.records import TradeRecord
 from tests.analytics.factories import add_monthly_record, add_trade_record
 from tests.factories import save_row
+from tests.imports.factories import delete_batch
+from tests.imports.queries import list_batches
 from tests.reports.queries import generate_report, list_reports
 
 
@@ -46,10 +46,18 @@ def test_only_counted_record_of_period_marks_report(
     ],
 )
 def test_reimport_marks_report_only_if_it_differs(client, session, zone, correction, expected):
-    session.exec(delete(TradeRecord))
+    delete_batch(client, list_batches(client)[0])
     add_trade_record(session, zone, **{"occurred_at": "2026-03-05"} | correction)
 
     assert has_data_changed(client) is expected
+
+
+def test_deleted_batch_with_more_decimal_places_does_not_mark_report(client, session, zone):
+    batch = add_trade_record(session, zone, "2026-03-05", goods_value="0.12345")
+
+    delete_batch(client, {"id": batch.id})
+
+    assert not has_data_changed(client)
 
 
 def test_monthly_record_marks_report(client, session, zone):

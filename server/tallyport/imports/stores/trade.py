@@ -2,9 +2,9 @@
 
 from collections.abc import Iterator
 
-from sqlmodel import Session, col, delete, select
+from sqlmodel import Session, col, select
 
-from tallyport.analytics.aggregation import refresh_aggregates
+from tallyport.analytics.aggregation import aggregate_records, delete_records
 from tallyport.bulk_copy import copy_rows
 from tallyport.imports.parsing.columns import METRIC_COLUMNS, Column
 from tallyport.imports.parsing.dates import get_instant, get_local_date, get_local_hour
@@ -19,7 +19,7 @@ from tallyport.imports.stores.trade_duplicates import reject_stored_keys, reject
 from tallyport.models.imports import ImportBatch
 from tallyport.models.records import TradeRecord
 
-DERIVED_FIELD_NAMES = ("zone_id", "batch_id", "occurred_at", "local_date", "local_hour")
+DERIVED_FIELD_NAMES = ("batch_id", "position", "zone_id", "occurred_at", "local_date", "local_hour")
 COPIED_COLUMNS = (
     Column.DIRECTION,
     Column.SOURCE,
@@ -38,27 +38,39 @@ def reject_duplicates(session: Session, *, batch: ImportBatch, parsed: ParsedTab
 
 
 def insert_rows(session: Session, *, batch: ImportBatch, parsed: ParsedTable) -> None:
-    field_names = [*DERIVED_FIELD_NAMES, *(column.field_name for column in COPIED_COLUMNS)]
-    copy_rows(session, table=TradeRecord, columns=field_names, rows=_build_records(batch, parsed))
+    first_position = _get_next_position(session, batch=batch)
+    copy_rows(
+        session,
+        table=TradeRecord,
+        columns=[*DERIVED_FIELD_NAMES, *(column.field_name for column in COPIED_COLUMNS)],
+        rows=_build_records(batch, parsed, first_position),
+    )
     add_categories(session, zone_id=batch.zone_id, parsed=parsed)
-    refresh_aggregates(session, zone_id=batch.zone_id, dates=list(parsed.count_rows_by_date()))
+    aggregate_records(session, batch_id=batch.id, first_position=first_position)
 
 
 def delete_rows(session: Session, *, batch: ImportBatch) -> None:
-    deleted_records = (
-        delete(TradeRecord)
-        .where(col(TradeRecord.batch_id) == batch.id)
-        .returning(col(TradeRecord.local_date))
-        .cte()
-    )
-    dates = session.exec(select(deleted_records.c.local_date).distinct()).all()
-    refresh_aggregates(session, zone_id=batch.zone_id, dates=dates)
+    delete_records(session, zone_id=batch.zone_id, batch_id=batch.id)
     delete_unused_categories(session, zone_id=batch.zone_id)
 
 
-def _build_records(batch: ImportBatch, parsed: ParsedTable) -> Iterator[tuple[str | None, ...]]:
+def _get_next_position(session: Session, *, batch: ImportBatch) -> int:
+    """Return 0 for a file. The batch of an ingest key grows with each request."""
+    statement = (
+        select(TradeRecord.position + 1)
+        .where(TradeRecord.batch_id == batch.id)
+        .order_by(col(TradeRecord.position).desc())
+        .limit(1)
+    )
+    return session.exec(statement).first() or 0
+
+
+def _build_records(
+    batch: ImportBatch, parsed: ParsedTable, first_position: int
+) -> Iterator[tuple[object, ...]]:
     zone_id, batch_id = str(batch.zone_id), str(batch.id)
-    for _, timestamp, *values in parsed.iterate_valid_rows(Column.OCCURRED_AT, *COPIED_COLUMNS):
+    rows = parsed.iterate_valid_rows(Column.OCCURRED_AT, *COPIED_COLUMNS)
+    for position, (_, timestamp, *values) in enumerate(rows, start=first_position):
         instant = get_instant(timestamp, parsed.time_zone)
         local_date, local_hour = get_local_date(timestamp), get_local_hour(timestamp)
-        yield zone_id, batch_id, instant, local_date, local_hour, *values
+        yield batch_id, position, zone_id, instant, local_date, local_hour, *values
