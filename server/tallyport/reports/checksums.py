@@ -8,6 +8,7 @@ from functools import cache
 from sqlalchemy import ColumnElement, CompoundSelect, Date, Text, bindparam
 from sqlmodel import Session, SQLModel, col, func, select, union_all
 
+from tallyport.analytics.arithmetic import sum_values
 from tallyport.analytics.periods import Period
 from tallyport.enums import Scope
 from tallyport.models.aggregates import (
@@ -40,7 +41,8 @@ def read_data_checksums(
     checksums = {}
     for period in periods:
         start_date, end_date = period.date_range
-        checksums[period] = str(sum(value for day, value in rows if start_date <= day <= end_date))
+        hash_sums = (value for day, value in rows if start_date <= day <= end_date)
+        checksums[period] = str(sum_values(hash_sums))
     return checksums
 
 

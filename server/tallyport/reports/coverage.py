@@ -38,7 +38,7 @@ def read_coverage(
         )
 
     def compare_ranges(comparison: Comparison | None) -> ComparisonCoverage | None:
-        if comparison is None or None in (comparison.current.value, comparison.earlier.value):
+        if comparison is None or not (comparison.current.has_data and comparison.earlier.has_data):
             return None
         current = count_days(comparison.current_range)
         earlier = count_days(comparison.earlier_range)

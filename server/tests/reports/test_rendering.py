@@ -35,7 +35,7 @@ def generate_text(client, period_key="2026-03"):
             "货值**100.00元**，同比增长25.0%，环比下降20.0%。",
         ),
         ({"2026-02-10": {"A": 100}}, "**, unchanged on February.", "**，环比持平。"),
-        ({}, "**. No comparison with an earlier period is available.", "**。因缺少可比数据"),
+        ({}, "**. There is no comparable total for an earlier period.", "**。因缺少可比数据"),
         (
             {"2025-03-10": {"A": 55, "B": 10}},
             "B contributed most to the rise on a year earlier, adding ¥30.00.",
@@ -108,6 +108,16 @@ def test_running_period_is_marked_provisional(client, session, zone):
 
     assert "**Provisional.** The month has not ended, and the figures run through 10 April" in text
     assert "**初步数据**：本月尚未结束，数据截至2026年4月10日。" in text
+
+
+def test_opening_omits_category_declines_without_comparable_total(client, session, zone):
+    add_category_sales(session, zone, {"2026-03-01": {"A": 100}, "2026-04-01": {"A": 10}})
+    add_monthly_records(session, zone, "2026-03", [500])
+
+    opening, _, body = generate_text(client, "2026-04").partition("## Overview")
+
+    assert "fell by 20%" not in opening
+    assert "a fall of 90.0%. These figures come from trade records alone" in body
 
 
 def test_unfinished_month_is_not_called_lowest(client, session, zone):

@@ -106,9 +106,11 @@ def build_items(groups: list[Group], metric: Metric) -> list[AnalysisItem]:
 
 def list_declining_categories(categories: list[Group], metric: Metric) -> list[DecliningCategory]:
     """Return the weak points among `categories`, ranked by the value lost."""
-    declining_categories = [
-        DecliningCategory(**dict(item), lost_value=round_value(-group.previous.difference, metric))
-        for group, item in zip(categories, build_items(categories, metric), strict=True)
-        if group.previous.is_decline
+    changes = zip(
+        (group.previous for group in categories), build_items(categories, metric), strict=True
+    )
+    return [
+        DecliningCategory(**dict(item), lost_value=round_value(-change.difference, metric))
+        for change, item in sorted(changes, key=lambda pair: pair[0].difference)
+        if change.is_decline
     ]
-    return sorted(declining_categories, key=lambda category: -category.lost_value)
