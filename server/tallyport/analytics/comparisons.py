@@ -58,8 +58,10 @@ def read_period_figures(
 
     A caller that has already read the `data_range` of `selection` passes it to save a query.
     """
-    if data_range is None and not all(period.has_ended(today) for period in periods):
-        data_range = get_data_range(session, selection=selection)
+    has_running_period = not all(period.has_ended(today) for period in periods)
+    if has_running_period and (data_range is None or data_range.end_date > today):
+        # A future-dated record does not show that the days before today have been reported.
+        data_range = get_data_range(session, selection=selection, max_date=today)
     newest_data_date = data_range.end_date if data_range else MIN_DATE
     period_ranges = [_get_period_ranges(period, today, newest_data_date) for period in periods]
     totals = read_totals(

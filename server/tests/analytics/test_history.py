@@ -154,6 +154,14 @@ class TestPointChanges:
             "changePercent": "0.0",
         }
 
+    def test_future_record_does_not_extend_the_compared_days(self, session, zone, client):
+        add_daily_records(session, zone, "2026-03-01", "2026-04-05")
+        add_trade_record(session, zone, "2062-04-05")
+
+        history = get_history(client, "month", "2026-04")
+
+        assert map_points(history, "periodOnPeriodPercent") == {"2026-04": "0.0"}
+
     def test_todays_records_count_in_the_value_but_not_the_change(self, session, zone, client):
         add_daily_records(session, zone, "2026-03-01", "2026-04-10")
         add_trade_record(session, zone, "2026-04-11T09:00", goods_value=5)
