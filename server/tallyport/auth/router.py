@@ -46,7 +46,7 @@ def check_mail_connection(services: Services) -> None:
 
 
 # The SMTP connection is checked for every address and the code is mailed after the response.
-# An outage is thus reported, but neither the status nor the duration reveals who has access.
+# An outage is thus reported, but no delivery error or delay reveals who has access.
 @router.post(
     "/code/request",
     status_code=HTTPStatus.NO_CONTENT,
@@ -106,11 +106,9 @@ def sign_out(
 
 
 @router.get("/me")
-def get_profile(
-    user: CurrentUser, session: DatabaseSession, services: Services, now: CurrentTime
-) -> Profile:
+def get_profile(user: CurrentUser, session: DatabaseSession, services: Services) -> Profile:
     """Return the user's account and zones."""
-    return service.get_profile(session, user=user, settings=services.settings, now=now)
+    return service.get_profile(session, user=user, settings=services.settings)
 
 
 @router.put("/password")

@@ -34,7 +34,7 @@ CODE_VERIFICATION_LIFETIME = timedelta(minutes=10)
 def sign_in_with_password(
     session: Session, *, credentials: PasswordCredentials, settings: ApiSettings, now: datetime
 ) -> LoginSession:
-    user = find_user(session, email=credentials.email)
+    user = lock_user(session, email=credentials.email)
     is_correct = verify_password(
         session,
         email=credentials.email,
@@ -52,7 +52,7 @@ def sign_in_with_code(
     session: Session, *, credentials: CodeCredentials, settings: ApiSettings, now: datetime
 ) -> LoginSession:
     consume_code(session, credentials=credentials, settings=settings, now=now)
-    user = find_user(session, email=credentials.email)
+    user = lock_user(session, email=credentials.email)
     if user is None:
         user = User(email=credentials.email, created_at=now)
         session.add(user)
@@ -81,6 +81,7 @@ def change_password(
     now: datetime,
 ) -> LoginSession:
     """Set the password, and replace all of the user's login sessions with a new one."""
+    lock_user(session, email=user.email)
     if change.current_password:
         check_current_password(session, user=user, password=change.current_password, now=now)
     elif code_verified_at is None or now - code_verified_at > CODE_VERIFICATION_LIFETIME:
@@ -92,18 +93,20 @@ def change_password(
     return create_login_session(session, user_id=user.id, now=now)
 
 
-def get_profile(session: Session, *, user: User, settings: ApiSettings, now: datetime) -> Profile:
+def get_profile(session: Session, *, user: User, settings: ApiSettings) -> Profile:
     return Profile(
         id=user.id,
         email=user.email,
         has_password=user.password_hash is not None,
         can_create_zone=is_allowlisted(user.email, settings=settings),
-        zones=list_user_zones(session, user_id=user.id, now=now),
+        zones=list_user_zones(session, user_id=user.id),
     )
 
 
-def find_user(session: Session, *, email: str) -> User | None:
-    return session.exec(select(User).where(User.email == email)).first()
+def lock_user(session: Session, *, email: str) -> User | None:
+    """Return the locked user, so that no sign-in overlaps a password change and outlives it."""
+    query = select(User).where(User.email == email).with_for_update(key_share=True)
+    return session.exec(query.execution_options(populate_existing=True)).first()
 
 
 def authorize_sign_in(session: Session, *, user: User, settings: ApiSettings) -> None:

@@ -1,6 +1,5 @@
 """One user's memberships across zones."""
 
-from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlmodel import Session, col, select, update
@@ -24,24 +23,22 @@ def activate_invitations(session: Session, *, user: User) -> None:
     )
 
 
-def list_user_zones(session: Session, *, user_id: UUID, now: datetime) -> list[UserZone]:
+def list_user_zones(session: Session, *, user_id: UUID) -> list[UserZone]:
     rows = session.exec(
         select(Zone, col(Member.role))
         .join(Member)
         .where(Member.user_id == user_id, Member.status == MemberStatus.ACTIVE)
         .order_by(col(Zone.created_at), col(Zone.name))
     ).all()
-    return [build_user_zone(session, zone=zone, role=role, now=now) for zone, role in rows]
+    return [build_user_zone(session, zone=zone, role=role) for zone, role in rows]
 
 
-def build_user_zone(session: Session, *, zone: Zone, role: Role, now: datetime) -> UserZone:
-    utc_offset = zone.to_local_time(now).utcoffset() or timedelta()
+def build_user_zone(session: Session, *, zone: Zone, role: Role) -> UserZone:
     return UserZone(
         id=zone.id,
         name=zone.name,
         currency=zone.currency,
         time_zone=zone.time_zone,
-        utc_offset_minutes=utc_offset // timedelta(minutes=1),
         tax_rate_note=zone.tax_rate_note,
         counted_sources=zone.counted_sources,
         has_data=has_trade_data(session, zone_id=zone.id),

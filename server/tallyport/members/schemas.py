@@ -44,7 +44,6 @@ class UserZone(ApiModel):
     name: str
     currency: str
     time_zone: str
-    utc_offset_minutes: int
     tax_rate_note: str
     counted_sources: list[Source]
     has_data: bool

@@ -38,16 +38,14 @@ def create_zone(
 ) -> UserZone:
     """Create a zone with the user as its steward."""
     zone = service.create_zone(session, user=user, request=request, now=now)
-    return build_user_zone(session, zone=zone, role=Role.STEWARD, now=now)
+    return build_user_zone(session, zone=zone, role=Role.STEWARD)
 
 
 @router.patch("")
-def update_zone(
-    access: StewardAccess, request: ZoneUpdate, session: DatabaseSession, now: CurrentTime
-) -> UserZone:
+def update_zone(access: StewardAccess, request: ZoneUpdate, session: DatabaseSession) -> UserZone:
     """Change the zone's settings. Currency and time zone are fixed once it has data."""
     service.update_zone(session, zone=access.zone, request=request)
-    return build_user_zone(session, zone=access.zone, role=access.member.role, now=now)
+    return build_user_zone(session, zone=access.zone, role=access.member.role)
 
 
 @router.get("/currencies")

@@ -118,6 +118,21 @@ def test_password_change_replaces_all_refresh_tokens(anonymous_client, tokens):
     assert post_refresh(anonymous_client, new_tokens).status_code == 200
 
 
+def test_password_change_revokes_concurrent_logins(anonymous_client, tokens):
+    change = {"currentPassword": PASSWORD, "newPassword": NEW_PASSWORD}
+
+    responses = run_concurrently(
+        partial(put_password, anonymous_client, tokens, **change),
+        *[partial(post_login, anonymous_client)] * 6,
+    )
+
+    issued_tokens = [response.json() for response in responses if response.is_success]
+    valid_tokens = [
+        item for item in issued_tokens if post_refresh(anonymous_client, item).is_success
+    ]
+    assert valid_tokens == [responses[0].json()]
+
+
 def test_password_of_ninety_bytes_is_not_truncated(anonymous_client, tokens):
     put_password(anonymous_client, tokens, currentPassword=PASSWORD, newPassword="密" * 30)
 

@@ -30,7 +30,6 @@ def test_creator_becomes_steward_of_zone_with_default_settings(client):
 
     assert get_zones_by_name(client)["New Zone"] == NEW_ZONE | {
         "id": response.json()["id"],
-        "utcOffsetMinutes": 480,
         "taxRateNote": "",
         "countedSources": ["customs", "warehouse", "mall"],
         "hasData": False,
