@@ -29,7 +29,12 @@ class PolicyContent(ApiModel):
 
 
 class PolicyUpdate(PolicyContent):
-    version: int = Field(ge=1, le=MAX_VERSION, description="The version that the edit is based on")
+    version: int | None = Field(
+        default=None,
+        ge=1,
+        le=MAX_VERSION,
+        description="The version that the edit is based on. Required after another user's edit.",
+    )
 
 
 class PolicySearch(PageParameters):

@@ -42,17 +42,26 @@ def update_policy(
     session: Session, *, editor: Member, policy_id: UUID, update: PolicyUpdate, now: datetime
 ) -> Policy:
     policy = get_policy(session, zone_id=editor.zone_id, policy_id=policy_id, for_update=True)
-    if update.version != policy.version:
-        raise PolicyConflictError(
-            f"The edit is based on version={update.version}, but the policy is at {policy.version}",
-            {"version": policy.version, "updatedBy": policy.updated_by},
-        )
-    policy.sqlmodel_update(dict(update))
+    check_edit_conflict(policy, base_version=update.version, editor=editor)
+    policy.sqlmodel_update(update.model_dump(by_alias=False, exclude={"version"}))
     policy.version += 1
     policy.updated_by = editor.email
     policy.updated_at = now
     index_policy(session, policy=policy)
     return policy
+
+
+def check_edit_conflict(policy: Policy, *, base_version: int | None, editor: Member) -> None:
+    """Without `base_version`, only the original text or the editor's own edit may be replaced."""
+    if base_version is None:
+        has_conflict = policy.version > 1 and policy.updated_by != editor.email
+    else:
+        has_conflict = base_version != policy.version
+    if has_conflict:
+        raise PolicyConflictError(
+            f"The edit has version={base_version}, but the policy has version={policy.version}",
+            {"version": policy.version, "updatedBy": policy.updated_by},
+        )
 
 
 def delete_policy(session: Session, *, zone_id: UUID, policy_id: UUID) -> None:

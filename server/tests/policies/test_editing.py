@@ -30,12 +30,21 @@ def test_edit_replaces_searchable_text(client):
     assert search_titles(client, keyword="配额") == ["Notice"]
 
 
-def test_edit_of_older_version_does_not_overwrite_newer_one(client, create_client, zone):
+def test_own_edits_need_no_version(client):
+    policy = add_policy(client)
+
+    responses = [put_policy(client, policy, version=None) for _ in range(2)]
+
+    assert [response.json()["version"] for response in responses] == [2, 3]
+
+
+@pytest.mark.parametrize("version", [1, None])
+def test_edit_does_not_overwrite_newer_edit(client, create_client, zone, version):
     other_client = create_client(zone)
     policy = add_policy(client)
     put_policy(other_client, policy, title="Newer")
 
-    response = put_policy(client, policy, title="Older")
+    response = put_policy(client, policy, title="Older", version=version)
 
     assert response.json()["details"] == {"version": 2, "updatedBy": other_client.member.email}
     assert search_titles(client) == ["Newer"]
