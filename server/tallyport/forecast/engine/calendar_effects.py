@@ -18,9 +18,10 @@ from tallyport.forecast.engine.types import HORIZON_MONTHS, DriverKind
 # The years for which the `holidays` package has the festival's date.
 CALENDAR_YEARS = range(1950, 2101)
 # First and last day of each window, counted from the lunar New Year's Day.
-FESTIVAL_WINDOWS = ((-14, -1), (0, 13), (14, 34))
+FESTIVAL_WINDOWS = ((0, 13), (-14, -1), (14, 34))
 PRIOR_DEVIATIONS = np.array([0.4, 0.1, 0.1, 0.1])
 OUTLIER_PRIOR_DEVIATION = 10.0
+# A driver's direction is that of its first column.
 DRIVER_COLUMNS = {DriverKind.WEEKDAY_COUNT: slice(0, 1), DriverKind.SPRING_FESTIVAL: slice(1, 4)}
 MIN_DRIVER_Z_SCORE = 2.5
 
@@ -44,11 +45,10 @@ class CalendarModel:
     def list_significant_effects(self) -> list[Effect]:
         effects = []
         for kind, columns in DRIVER_COLUMNS.items():
-            z_score = max(self.z_scores[columns], key=abs)
-            if abs(z_score) >= MIN_DRIVER_Z_SCORE:
+            if np.abs(self.z_scores[columns]).max() >= MIN_DRIVER_Z_SCORE:
                 regressors = self.regressors[-HORIZON_MONTHS:, columns]
                 log_changes = regressors @ self.coefficients[columns]
-                direction = get_direction(z_score)
+                direction = get_direction(self.coefficients[columns.start])
                 effects.append(Effect(kind, log_changes, lead_months=0, direction=direction))
         return effects
 

@@ -56,7 +56,7 @@ def predict_months(forecast_input: ForecastInput) -> Prediction:
     """Fit the model to `forecast_input` and predict the next `HORIZON_MONTHS` months."""
     values = np.array(forecast_input.values, dtype=float)
     months = list_months(forecast_input.start_month, len(values) + HORIZON_MONTHS)
-    if np.ptp(values) == 0:
+    if np.ptp(values[-HORIZON_MONTHS:]) == 0:
         return _predict_constant(forecast_input, months[-HORIZON_MONTHS:])
 
     transform = fit_log_transform(values)
@@ -86,7 +86,8 @@ def predict_months(forecast_input: ForecastInput) -> Prediction:
 
 
 def _predict_constant(forecast_input: ForecastInput, months: list[date]) -> Prediction:
-    value = float(forecast_input.values[0])
+    """Repeat the value of a history that has not changed for a year."""
+    value = float(forecast_input.values[-1])
     return Prediction(
         points=[PredictedPoint(month, value, value, value) for month in months],
         estimators=[EstimatorName.CONSTANT],

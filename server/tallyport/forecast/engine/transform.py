@@ -21,9 +21,12 @@ class LogTransform:
 
 
 def fit_log_transform(values: FloatArray) -> LogTransform:
-    """Choose the offset that lifts the minimum to `NEAR_ZERO_SHARE` of the 12 largest values' mean.
+    """Choose an offset that stops months near zero from dominating the fit.
 
-    Without it, the relative changes of months near zero would dominate the fit.
+    The offset grows with the number of zero months. That makes the scale nearly linear for sparse
+    counts, whose mean a log scale would underestimate.
     """
     peak_level = np.sort(values)[-12:].mean()
-    return LogTransform(offset=max(0.0, float(NEAR_ZERO_SHARE * peak_level - values.min())))
+    zero_count = int(np.count_nonzero(values == 0))
+    floor = NEAR_ZERO_SHARE * peak_level * max(1, zero_count)
+    return LogTransform(offset=max(0.0, float(floor - values.min())))
