@@ -32,16 +32,15 @@ def build_template_csv(import_type: ImportType, language: Language) -> CsvFile:
 def build_rejected_rows_csv(
     batch: ImportBatch, rows: list[ImportRow], language: Language
 ) -> CsvFile:
-    """Keep the file's separator and units, so that every cell keeps its meaning."""
+    """Keep the file's decimal mark and units, so that every cell keeps its meaning."""
     notation = Notation.model_validate_json(batch.notation_json)
     columns = list(rows[0].cells) if rows else TABLE_SCHEMAS[batch.type].columns
     header = [_format_header(column, language, notation.units.get(column)) for column in columns]
     csv_rows = [[*header, *ANNOTATION_HEADERS[language]]]
     csv_rows += [[*row.cells.values(), *_annotate_row(row, language)] for row in rows]
     stem = re.sub(r"[^\w-]+", "-", PurePosixPath(batch.file_name).stem)[:MAX_FILE_STEM_LENGTH]
-    return CsvFile(
-        file_name=f"{stem}-rejected.csv", content=_write_csv(csv_rows, notation.separator)
-    )
+    content = _write_csv(csv_rows, notation.number_format.separator)
+    return CsvFile(file_name=f"{stem}-rejected.csv", content=content)
 
 
 def _format_header(column: Column, language: Language, unit: str | None = None) -> str:

@@ -166,3 +166,10 @@ def test_arbitrary_bytes_give_a_preview_or_a_client_error(client, import_type, p
     response = post_preview(client, prefix.encode() + suffix, import_type.value)
 
     assert response.status_code in (200, 422)
+
+
+@pytest.mark.parametrize(
+    ("name", "expected"), [("GBK", "gb18030"), ("UTF8", "utf-8"), ("cp1252", "windows-1252")]
+)
+def test_encoding_is_accepted_under_its_other_names(client, name, expected):
+    assert preview_file(client, build_trade_csv(), encoding=name)["encoding"] == expected

@@ -1,5 +1,6 @@
 """Turns a file's bytes into text."""
 
+from encodings.aliases import aliases
 from enum import StrEnum
 
 from charset_normalizer import CharsetMatch, from_bytes
@@ -12,6 +13,13 @@ class Encoding(StrEnum):
     UTF_16 = "utf-16"
     GB18030 = "gb18030"
     WINDOWS_1252 = "windows-1252"
+
+    @classmethod
+    def _missing_(cls, value: object) -> "Encoding | None":
+        """Accept the other usual names of each encoding, such as GBK, UTF8 and cp1252."""
+        name = str(value).lower().replace("-", "_")
+        codec = aliases.get(name, name)
+        return cls.GB18030 if codec in ("gbk", "gb2312") else ENCODING_BY_CODEC.get(codec)
 
 
 ENCODING_BY_CODEC = {

@@ -5,6 +5,7 @@ import io
 import re
 from contextlib import suppress
 from itertools import islice
+from typing import NamedTuple
 
 import pandas as pd
 
@@ -22,6 +23,15 @@ MAX_LINE_COUNT = 2 * (MAX_ROW_COUNT + HEAD_ROW_COUNT)
 
 SEPARATORS = ("\t", ";", ",")
 SEPARATOR_LINE_PATTERN = re.compile(r'"?sep=([\t;,])"?[\t;, ]*\n', re.IGNORECASE)
+
+
+class Grid(NamedTuple):
+    """Both fields are indexed by the line number, from 1."""
+
+    cells: pd.DataFrame
+    """Trimmed text. Shorter rows are padded with blank cells."""
+    cell_counts: "pd.Series[int]"
+    """The length of each row before padding."""
 
 
 def split_separator_line(text: str) -> tuple[str, tuple[str, ...]]:
@@ -42,21 +52,22 @@ def read_head_rows(text: str, separator: str) -> list[list[str]]:
     return rows
 
 
-def read_grid(text: str, separator: str) -> pd.DataFrame:
-    """Return every cell as trimmed text. The index is the line number, from 1."""
-    text = text.rstrip(f"{separator} \n")
+def read_grid(text: str, separator: str) -> Grid:
+    text = _remove_trailing_blank_rows(text, separator)
+    cell_counts = _count_cells(text, separator)
     grid = pd.read_csv(
         io.StringIO(text),
         sep=separator,
         header=None,
-        names=range(_count_columns(text, separator)),
+        names=range(max(cell_counts)),
         dtype=object,
         na_filter=False,
         skip_blank_lines=False,
         skipinitialspace=True,
     )
     cells = {name: _trim_cells(column.tolist()) for name, column in grid.items()}
-    return pd.DataFrame(cells, index=grid.index + 1, dtype=object)
+    lines = grid.index + 1
+    return Grid(pd.DataFrame(cells, lines, dtype=object), pd.Series(cell_counts, lines))
 
 
 def check_row_count(row_count: int, limit: int = MAX_ROW_COUNT) -> None:
@@ -70,23 +81,28 @@ def _trim_cells(cells: list[str]) -> list[str]:
     return [cell.strip()[:MAX_CELL_LENGTH] for cell in cells]
 
 
-def _count_columns(text: str, separator: str) -> int:
-    """Return the length of the longest row, checking the limits before pandas allocates cells.
+def _remove_trailing_blank_rows(text: str, separator: str) -> str:
+    content = text.rstrip(f"{separator} \n")
+    return content + text[len(content) :].partition("\n")[0]
+
+
+def _count_cells(text: str, separator: str) -> list[int]:
+    """Return the length of each row, checking the limits before pandas allocates cells.
 
     Quoting is checked here too: pandas would merge the rows between two stray quotation marks.
     """
-    line_count = column_count = 0
+    cell_counts = []
     reader = csv.reader(io.StringIO(text), delimiter=separator, skipinitialspace=True, strict=True)
     try:
         for row in islice(reader, MAX_LINE_COUNT + 1):
-            line_count += 1
-            column_count = max(column_count, len(row))
+            cell_counts.append(len(row))
     except csv.Error as error:
-        line = line_count + 1
+        line = len(cell_counts) + 1
         raise MalformedCsvError(f"Invalid CSV at line={line}: {error}", {"line": line}) from error
+    line_count, column_count = len(cell_counts), max(cell_counts)
     check_row_count(line_count, MAX_LINE_COUNT)
     if column_count > MAX_COLUMN_COUNT or line_count * column_count > MAX_CELL_COUNT:
         raise TooManyCellsError(
             f"The file has more than {MAX_COLUMN_COUNT} columns or {MAX_CELL_COUNT} cells"
         )
-    return column_count
+    return cell_counts

@@ -18,6 +18,7 @@ MIN_ROUNDED_NUMBER = Decimal(10) ** 8
 
 POINT = "."
 COMMA = ","
+SEMICOLON = ";"
 GROUP_SEPARATORS = {POINT: ", '", COMMA: ". '"}
 PLAIN_PATTERN = re.compile(r"\d{1,15}(?:\.\d{1,15})?", re.ASCII)
 NUMBER_PATTERNS = {
@@ -44,6 +45,14 @@ class NumberFormat:
     mark_if_comma: str | None
     """The same for 1,234."""
 
+    @property
+    def separator(self) -> str:
+        """The CSV separator with which any of the file's rows, on their own, are read alike."""
+        return COMMA if self.mark_if_point == POINT else SEMICOLON
+
+
+POINT_FORMAT = NumberFormat((POINT,), POINT, POINT)
+
 
 def detect_number_format(cells: Collection[str], separator: str) -> NumberFormat:
     """Infer the decimal mark from the separator and the numbers that have only one reading."""
@@ -54,8 +63,16 @@ def detect_number_format(cells: Collection[str], separator: str) -> NumberFormat
     ]
     if separator == COMMA:
         return NumberFormat((POINT,), POINT, None if COMMA in observed_marks else POINT)
-    only_mark = observed_marks[0] if len(observed_marks) == 1 else None
+    marks = observed_marks or _list_default_marks(cells, separator)
+    only_mark = marks[0] if len(marks) == 1 else None
     return NumberFormat((POINT, COMMA), only_mark, only_mark)
+
+
+def _list_default_marks(cells: Collection[str], separator: str) -> list[str]:
+    """Semicolons imply decimal commas, unless a number such as 1.234 suggests decimal points."""
+    if separator != SEMICOLON:
+        return [POINT]
+    return [POINT, COMMA] if any(POINT in cell for cell in cells) else [COMMA]
 
 
 @dataclass(frozen=True)
@@ -85,7 +102,8 @@ class NumberParser:
             raise InvalidCellError(Cause.NEGATIVE_NUMBER)
         if abs(number) >= NUMBER_LIMIT:
             raise InvalidCellError(Cause.NUMBER_TOO_LARGE)
-        return number
+        # Unary plus turns -0.00 into 0.00.
+        return DECIMAL_CONTEXT.plus(number)
 
     def _parse_formatted_number(self, cell: str) -> Decimal:
         text = normalize_cell(cell)

@@ -1,14 +1,14 @@
 """Finds the separator and the header of a file, and extracts its table."""
 
+from itertools import chain
+
 from tallyport.imports.errors import EmptyFileError, MissingColumnsError
-from tallyport.imports.parsing.columns import TABLE_SCHEMAS, Column, TableSchema
+from tallyport.imports.parsing.columns import NUMBER_COLUMNS, TABLE_SCHEMAS, TableSchema
 from tallyport.imports.parsing.grid import read_grid, read_head_rows, split_separator_line
-from tallyport.imports.parsing.headers import list_missing_columns, match_headers
+from tallyport.imports.parsing.headers import list_missing_columns
+from tallyport.imports.parsing.numbers import detect_number_format
 from tallyport.imports.parsing.record_table import extract_record_table
-from tallyport.imports.parsing.series_table import (
-    extract_wide_table,
-    normalize_series_table,
-)
+from tallyport.imports.parsing.series_table import extract_wide_table, normalize_series_table
 from tallyport.imports.parsing.table import Table
 from tallyport.imports.parsing.wide_layout import find_wide_layout
 from tallyport.models.imports import ImportType
@@ -40,19 +40,23 @@ def _read_record_table(
     for separator, rows in head_rows.items():
         for index, row in enumerate(rows):
             if not list_missing_columns(row, schema):
-                return extract_record_table(read_grid(text, separator), index, separator, schema)
+                table = extract_record_table(read_grid(text, separator), index, schema)
+                return _set_number_format(table, separator)
     return None
 
 
 def _read_wide_table(text: str, head_rows: HeadRowsBySeparator) -> Table | None:
     for separator, rows in head_rows.items():
-        layout = find_wide_layout(rows)
-        # With one of these headers, the file has one value per row and lacks a column.
-        if layout and not match_headers(
-            rows[layout.header_index], [Column.SERIES_CODE, Column.VALUE]
-        ):
-            return extract_wide_table(read_grid(text, separator), layout, separator)
+        if layout := find_wide_layout(rows):
+            table = extract_wide_table(read_grid(text, separator).cells, layout)
+            return _set_number_format(table, separator)
     return None
+
+
+def _set_number_format(table: Table, separator: str) -> Table:
+    cells = list(chain(*(table.cells.get(column, ()) for column in NUMBER_COLUMNS)))
+    table.notation.number_format = detect_number_format(cells, separator)
+    return table
 
 
 def _build_missing_columns_error(

@@ -6,10 +6,14 @@ from collections.abc import Iterable
 import pandas as pd
 
 from tallyport.imports.errors import TimeZoneInHeaderError
-from tallyport.imports.parsing.columns import METRIC_COLUMNS, Column, TableSchema
-from tallyport.imports.parsing.grid import HEAD_ROW_COUNT, MAX_CELL_LENGTH, check_row_count
+from tallyport.imports.parsing.columns import METRIC_COLUMNS, NUMBER_COLUMNS, Column, TableSchema
+from tallyport.imports.parsing.grid import HEAD_ROW_COUNT, MAX_CELL_LENGTH, Grid, check_row_count
 from tallyport.imports.parsing.headers import Header, map_headers
-from tallyport.imports.parsing.row_checks import find_rows_with_extra_cells, find_total_rows
+from tallyport.imports.parsing.row_checks import (
+    find_rows_with_extra_cells,
+    find_rows_with_split_numbers,
+    find_total_rows,
+)
 from tallyport.imports.parsing.table import Notation, Table
 from tallyport.imports.parsing.units import find_noted_unit, find_unit_words
 
@@ -27,14 +31,12 @@ LABEL_COLUMNS = (
 )
 
 
-def extract_record_table(
-    grid: pd.DataFrame, header_index: int, separator: str, schema: TableSchema
-) -> Table:
-    header_row = grid.iloc[header_index].tolist()
+def extract_record_table(grid: Grid, header_index: int, schema: TableSchema) -> Table:
+    header_row = grid.cells.iloc[header_index].tolist()
     headers = map_headers(header_row, schema)
     _check_time_header(headers)
-    rows, footnotes = _split_footnotes(grid.iloc[header_index + 1 :])
-    notes = [*_join_cells(grid.iloc[:header_index]), *footnotes]
+    rows, footnotes = _split_footnotes(grid.cells.iloc[header_index + 1 :])
+    notes = [*_join_cells(grid.cells.iloc[:header_index]), *footnotes]
     row_units = _read_unit_row(rows, headers)
     rows = rows.iloc[1:] if row_units else rows
     check_row_count(len(rows))
@@ -46,11 +48,13 @@ def extract_record_table(
     }
     cells = {column: rows[header.position].tolist() for column, header in headers.items()}
     label_columns = [cells[column] for column in LABEL_COLUMNS if column in cells]
+    number_positions = [headers[column].position for column in NUMBER_COLUMNS if column in headers]
     shifted_rows = find_rows_with_extra_cells(rows, header_row)
+    shifted_rows |= find_rows_with_split_numbers(grid, rows, header_index, max(number_positions))
     table = Table(
         lines=rows.index.tolist(),
         cells=cells,
-        notation=Notation(separator=separator, units=units),
+        notation=Notation(units=units),
         row_causes=shifted_rows | find_total_rows(rows[0].tolist(), *label_columns),
     )
     _clear_shifted_cells(table, headers, shifted_rows)

@@ -1,16 +1,36 @@
 """Finds the rows that are rejected as a whole, whatever their cells contain."""
 
+import re
+
 import pandas as pd
 
 from tallyport.imports.parsing.aliases import TOTAL_LABEL_PATTERN
+from tallyport.imports.parsing.grid import Grid
 from tallyport.imports.parsing.rejections import Cause
+
+NUMBER_TAIL_PATTERN = re.compile(r"\d+(\.\d+)?")
 
 
 def find_rows_with_extra_cells(rows: pd.DataFrame, header_row: list[str]) -> dict[int, Cause]:
     """Return, by index, the rows that have text to the right of the last header."""
     header_length = max(position for position, cell in enumerate(header_row) if cell) + 1
-    has_extra_cells = (rows.iloc[:, header_length:] != "").any(axis="columns")
-    return dict.fromkeys(has_extra_cells.to_numpy().nonzero()[0].tolist(), Cause.EXTRA_CELLS)
+    return _mark_extra_cells((rows.iloc[:, header_length:] != "").any(axis="columns"))
+
+
+def find_rows_with_split_numbers(
+    grid: Grid, rows: pd.DataFrame, header_index: int, last_number_position: int
+) -> dict[int, Cause]:
+    """Return, by index, the rows in which an unquoted 1,234.5 shifted a blank last cell.
+
+    A row with a trailing separator is also longer than the header. These are longer than another
+    row too, and have a number in the cell after the last column of numbers.
+    """
+    cell_counts = grid.cell_counts[rows.index]
+    is_longer = cell_counts > max(grid.cell_counts.iloc[header_index], cell_counts.min())
+    if not is_longer.any():
+        return {}
+    has_number = rows[last_number_position + 1].str.fullmatch(NUMBER_TAIL_PATTERN)
+    return _mark_extra_cells(is_longer & has_number)
 
 
 def find_total_rows(*label_columns: list[str]) -> dict[int, Cause]:
@@ -21,3 +41,7 @@ def find_total_rows(*label_columns: list[str]) -> dict[int, Cause]:
         for index, labels in enumerate(zip(*label_columns, strict=True))
         if not total_labels.isdisjoint(labels)
     }
+
+
+def _mark_extra_cells(mask: "pd.Series[bool]") -> dict[int, Cause]:
+    return dict.fromkeys(mask.to_numpy().nonzero()[0].tolist(), Cause.EXTRA_CELLS)

@@ -10,16 +10,18 @@ from tallyport.imports.parsing.aliases import MISSING_VALUE_MARKERS
 from tallyport.imports.parsing.columns import Column
 from tallyport.imports.parsing.dates import rewrite_first_days
 from tallyport.imports.parsing.grid import check_row_count
+from tallyport.imports.parsing.headers import match_headers
 from tallyport.imports.parsing.row_checks import find_rows_with_extra_cells, find_total_rows
-from tallyport.imports.parsing.table import Notation, Table
+from tallyport.imports.parsing.table import Table
 from tallyport.imports.parsing.wide_layout import WideLayout, is_month, is_table_row
 
 MAX_VALUE_COUNT = 250_000
+SERIES_TEXT_COLUMNS = (Column.SERIES_CODE, Column.LABEL, Column.PROVIDER)
 NUMBER_START_PATTERN = re.compile(r"\W{0,3}\d")
 SUBJECT_PATTERN = re.compile(r"(?:指标|地区|indicator|region)\s*[:：]\s*(.{1,100})", re.IGNORECASE)
 
 
-def extract_wide_table(grid: pd.DataFrame, layout: WideLayout, separator: str) -> Table:
+def extract_wide_table(grid: pd.DataFrame, layout: WideLayout) -> Table:
     """Return one row for each value, with its series code and month."""
     header_row = grid.iloc[layout.header_index].tolist()
     rows = _select_data_rows(grid.iloc[layout.header_index + 1 :])
@@ -41,8 +43,11 @@ def extract_wide_table(grid: pd.DataFrame, layout: WideLayout, separator: str) -
             Column.SERIES_CODE: [name and f"{subject} {name}".strip() for name in names],
             Column.MONTH: months,
             Column.VALUE: rows[value_positions].to_numpy().ravel().tolist(),
+        }
+        | {
+            header.column: rows[header.position].repeat(width).tolist()
+            for header in match_headers(header_row, SERIES_TEXT_COLUMNS)
         },
-        notation=Notation(separator=separator),
         row_causes={
             index * width + offset: cause
             for index, cause in row_causes.items()

@@ -11,13 +11,14 @@ from pydantic import BaseModel
 
 from tallyport.imports.parsing.columns import Column
 from tallyport.imports.parsing.dates import get_first_day, get_local_date
+from tallyport.imports.parsing.numbers import POINT_FORMAT, NumberFormat
 from tallyport.imports.parsing.rejections import Cause, Rejection
 
 
 class Notation(BaseModel):
     """The properties of a file that determine what its numbers mean."""
 
-    separator: str = ","
+    number_format: NumberFormat = POINT_FORMAT
     units: dict[Column, str] = {}
 
 

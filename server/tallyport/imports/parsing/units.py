@@ -10,11 +10,11 @@ from tallyport.imports.parsing.text import normalize_cell
 
 # Each word maps to the power of ten by which it scales a column.
 MAGNITUDE_EXPONENTS = {
-    **dict.fromkeys(("千", "thousand", "thousands", "1000"), 3),
-    **dict.fromkeys(("百万", "million", "millions"), 6),
-    **dict.fromkeys(("十亿", "billion", "billions"), 9),
-    **dict.fromkeys(("万", "10000"), 4),
-    **dict.fromkeys(("亿", "100million"), 8),
+    **dict.fromkeys(("千", "thousand", "thousands", "1000", "'000"), 3),
+    **dict.fromkeys(("百万", "million", "millions", "mn"), 6),
+    **dict.fromkeys(("十亿", "billion", "billions", "bn"), 9),
+    **dict.fromkeys(("万", "10000", "10k", "tenthousand", "tenthousands"), 4),
+    **dict.fromkeys(("亿", "100million", "hundredmillion"), 8),
     "千万": 7,
     "万亿": 12,
 }
@@ -38,14 +38,27 @@ CURRENCY_WORDS = {
 }
 MONEY_COLUMNS = (Column.GOODS_VALUE, Column.TAX_PAID)
 
-UNIT_PHRASE = r"((?:10+)?[^:()\d]+)"
+# A note that states one of these refuses the file, where an unknown word would be ignored.
+UNSUPPORTED_UNIT_PATTERNS = {
+    **dict.fromkeys(MONEY_COLUMNS, r"\D{1,4}元"),
+    Column.FREIGHT_KG: "tons?|lbs?|斤",
+}
+
+UNIT_PHRASE = r"((?:10+)?[^:()【】\d]+(?:(?<=[a-z'])1?0+\b)?)"
 # The lookahead finds overlapping statements, as in 金额单位为万元，重量单位为吨.
 UNIT_NOTE_PATTERN = re.compile(
-    rf"(?=(?:单位|币种|币制|\bunits?|\bcurrency)[ :均为]+{UNIT_PHRASE}"  # 单位：万元
-    rf"|\((?![a-z]\)|\d+(?:orders|[单票笔个])){UNIT_PHRASE}\)"  # (万元), not (g) or (1000 orders)
+    rf"(?=(?:单 ?位|币种|币制|\bunits?|\bcurrency)[ :均为]+{UNIT_PHRASE}"  # 单位：万元
+    rf"|(?:金额|货值|重量):(?!\d){UNIT_PHRASE}"  # 金额：万元, not the sum 金额：1000元
+    rf"|[(【](?![a-z]\)|\d+(?:orders|[单票笔个])){UNIT_PHRASE}[)】]"  # (万元), not (g) or (10单)
+    r"|以(\w+?)(?:为单位|计)"  # 以万元为单位
+    r"|^([^\d ,:][^ ,:]+)$"  # 万元 alone
     rf"|\bin (?=[a-z]{{3}}){UNIT_PHRASE})"  # in thousands of USD
 )
-NUMERAL_SEPARATOR_PATTERN = re.compile(r"(?<=\d),(?=000)|(?<=0) ")
+NUMERAL_SEPARATOR_PATTERN = re.compile(
+    r"(?<=\d),(?=000)|(?<=0) "  # 10,000 yuan
+    r"|(?<=\b[a-z]{3}) (?=10,?000$)"  # RMB 10,000
+    r"|(?:(?<=\bten)|(?<=\bhundred))(?:s of)?[ -]"  # ten thousand
+)
 WORD_SEPARATOR_PATTERN = re.compile(r"[\s,;.、。/()\[\]]+")
 
 
@@ -77,10 +90,10 @@ def find_unit_words(text: str, column: Column) -> list[str]:
     """Return the distinct words of `text` that are units of `column`, in any currency."""
     magnitude = join_alternatives(MAGNITUDE_EXPONENTS)
     base = join_alternatives(_get_base_exponents(column, *CURRENCY_WORDS))
-    if column in MONEY_COLUMNS:
-        base += r"|\D{1,4}元"
+    if column in UNSUPPORTED_UNIT_PATTERNS:
+        base += f"|{UNSUPPORTED_UNIT_PATTERNS[column]}"
     words = dict.fromkeys(WORD_SEPARATOR_PATTERN.split(_normalize_unit(text)))
-    pattern = re.compile(rf"(10+(?=\D))?({base})?({magnitude})?({base}){{0,2}}")
+    pattern = re.compile(rf"((10+|ten|hundred)(?=\D))?({base})?({magnitude})?({base}){{0,2}}")
     return [word for word in words if word and pattern.fullmatch(word)]
 
 

@@ -2,13 +2,12 @@
 
 from collections.abc import Callable
 from functools import partial
-from itertools import chain
 from zoneinfo import ZoneInfo
 
 from tallyport.enums import AgeBand
 from tallyport.imports.parsing import aliases, dates, text
-from tallyport.imports.parsing.columns import NUMBER_COLUMNS, Column, TableSchema
-from tallyport.imports.parsing.numbers import NumberParser, detect_number_format
+from tallyport.imports.parsing.columns import Column, TableSchema
+from tallyport.imports.parsing.numbers import NumberParser
 from tallyport.imports.parsing.rejections import Cause, InvalidCellError, Rejection
 from tallyport.imports.parsing.table import ParsedTable, Table
 from tallyport.imports.parsing.units import MONEY_COLUMNS, get_unit_scale
@@ -74,8 +73,7 @@ def _build_text_parsers(time_zone: ZoneInfo) -> dict[Column, CellParser]:
 
 
 def _build_number_parsers(table: Table, currency: str) -> dict[Column, CellParser]:
-    cells = list(chain(*(table.cells.get(column, ()) for column in NUMBER_COLUMNS)))
-    number_format = detect_number_format(cells, table.notation.separator)
+    number_format = table.notation.number_format
 
     def build_parser(column: Column) -> NumberParser:
         scale = get_unit_scale(table.notation.units.get(column, ""), column, currency)

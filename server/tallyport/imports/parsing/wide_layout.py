@@ -20,9 +20,11 @@ def find_wide_layout(head_rows: list[list[str]]) -> WideLayout | None:
     rows = {index: row for index, row in enumerate(head_rows) if is_table_row(row)}
     layout = _find_months_down(rows)
     # Product codes such as 190110 resemble months, so months in the header take precedence.
-    if layout and _count_months(rows[layout.header_index]) < 2:
-        return layout
-    return _find_months_across(rows)
+    if layout is None or _count_months(rows[layout.header_index]) > 1:
+        return _find_months_across(rows)
+    # With one of these headers, the file has one value per row and lacks a column.
+    lacks_column = match_headers(rows[layout.header_index], [Column.SERIES_CODE, Column.VALUE])
+    return None if lacks_column else layout
 
 
 def is_table_row(row: list[str]) -> bool:

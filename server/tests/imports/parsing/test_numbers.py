@@ -84,10 +84,22 @@ def test_other_numbers_determine_the_decimal_mark(separator, cell, other_cell, e
 
 
 @pytest.mark.parametrize(
+    ("cell", "separator", "expected"),
+    [("1.250", "\t", "1.25"), ("1,250", "\t", "1250"), ("1,250", ";", "1.25")],
+)
+def test_separator_determines_the_decimal_mark_if_no_number_does(cell, separator, expected):
+    assert parse_money(cell, separator, ["7"]) == Decimal(expected)
+
+
+def test_negative_zero_loses_its_sign():
+    assert str(parse_money("-0.00")) == "0.00"
+
+
+@pytest.mark.parametrize(
     ("cell", "separator", "other_cells"),
     [
         ("1.234", ";", ["7"]),
-        ("1,234", "\t", ["7"]),
+        ("1,234", ";", ["1.234"]),
         ("1.234", ";", ["1.5", "1,5"]),
         ("1,234", ",", ["12,34"]),
     ],
@@ -112,12 +124,15 @@ def test_count_is_rejected_with_its_cause(cell, cause):
         parse_count(cell)
 
 
-@given(st.lists(AMOUNTS, min_size=1, max_size=3), st.sampled_from([",.", ".,", " ,", "'."]))
-def test_consistently_formatted_numbers_are_exact_or_ambiguous(amounts, marks):
+@pytest.mark.parametrize(
+    ("marks", "separator"), [(",.", ","), (",.", "\t"), (".,", ";"), (" ,", ";"), ("'.", ";")]
+)
+@given(st.lists(AMOUNTS, min_size=1, max_size=3))
+def test_consistently_formatted_numbers_are_exact_or_ambiguous(marks, separator, amounts):
     cells = [f"{amount:,f}".translate(str.maketrans(",.", marks)) for amount in amounts]
 
     try:
-        result = parse_money(cells[0], ";", cells)
+        result = parse_money(cells[0], separator, cells)
     except InvalidCellError as error:
         result = error.cause
 

@@ -50,6 +50,24 @@ def test_row_is_rejected_with_its_cause(overrides, column, cause):
     assert list_rejections(parse_file(build_trade_csv(overrides, {}))) == [(2, column, cause)]
 
 
+@pytest.mark.parametrize("goods_value", ["12,345.60", "12,34"])
+def test_unquoted_comma_is_rejected_although_the_last_cell_is_blank(goods_value):
+    content = build_trade_csv({}, {"goodsValue": goods_value, "buyerAgeBand": ""})
+
+    assert list_rejections(parse_file(content)) == [(3, None, "extra_cells")]
+
+
+@pytest.mark.parametrize(
+    "rows",
+    [
+        pytest.param([{}, {"buyerAgeBand": ","}], id="on one row"),
+        pytest.param([{"category": "1901", "buyerAgeBand": ","}], id="with a numeric category"),
+    ],
+)
+def test_trailing_separator_is_not_a_split_number(rows):
+    assert list_rejections(parse_file(build_trade_csv(*rows))) == []
+
+
 def test_truncated_last_row_is_rejected():
     parsed = parse_file(SALES_HEADER + SALES_ROW + "2026-03-02 09:0", "categorySales")
 
@@ -120,4 +138,4 @@ def test_grid_has_the_cells_in_which_the_header_is_searched(prefix, separator):
     reader = csv.reader(io.StringIO(text), delimiter=separator, skipinitialspace=True)
 
     with suppress(MalformedCsvError):
-        assert locate_cells(read_grid(text, separator).to_numpy()) == locate_cells(reader)
+        assert locate_cells(read_grid(text, separator).cells.to_numpy()) == locate_cells(reader)

@@ -22,6 +22,7 @@ LAYOUTS = {
     "decimal commas": "month;A;B\n2026-01;1,5;\n2026-02;-2;201.905\n",
     "months across": "地区,2026年2月,2026年1月\nA,-2,1.5\nB,201905,\n",
     "months across with row numbers": "序号,指标,202601,202602,合计\n1,A,1.5,-2,0\n2,B,,201905,9\n",
+    "months across after seriesCode": "seriesCode,2026-01,2026-02\nA,1.5,-2\nB,,201905\n",
     "months across with names last": "2026-02,2026-01,name\n-2,1.5,A\n201905,,B\n",
 }
 
@@ -41,6 +42,12 @@ def test_indicator_in_a_title_qualifies_the_series_codes():
     content = "指标：消费价格指数\n地区,2026年1月\n北京市,101.5\n"
 
     assert read_points(content) == [("消费价格指数 北京市", "2026-01", "101.5")]
+
+
+def test_months_across_keep_the_label_and_provider_columns():
+    parsed = parse_file("label,seriesCode,provider,2026-01\nPrices,CPI,NBS,1\n", "externalSeries")
+
+    assert list_valid_rows(parsed, "seriesCode", "label", "provider") == [("CPI", "Prices", "NBS")]
 
 
 def test_product_code_that_resembles_a_month_is_a_series_code():
