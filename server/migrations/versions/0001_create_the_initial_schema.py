@@ -700,6 +700,7 @@ def upgrade() -> None:
         sa.Column("committed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("ingest_key_id", sa.Uuid(), nullable=True),
         sa.Column("ingest_date", sa.Date(), nullable=True),
+        sa.Column("checked_revision", sa.BigInteger(), nullable=True),
         sa.Column("notation_json", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.ForeignKeyConstraint(
             ["ingest_key_id"],
