@@ -58,3 +58,26 @@ class Metric(StrEnum):
 class Language(StrEnum):
     ENGLISH = "en"
     CHINESE = "zh"
+
+
+class SeriesKind(StrEnum):
+    """Origin of an external series, in the order in which a forecast prefers them."""
+
+    IMPORTED = "imported"
+    ECONOMIC = "economic"
+    CALENDAR = "calendar"
+
+
+class DropReason(StrEnum):
+    MISSING_VALUES = "missingValues"
+    NO_VARIATION = "noVariation"
+    SERIES_LIMIT = "seriesLimit"
+    CONSTANT_HISTORY = "constantHistory"
+
+
+class EstimatorName(StrEnum):
+    GAUSSIAN_PROCESS = "gaussianProcess"
+    EXPONENTIAL_SMOOTHING = "exponentialSmoothing"
+    NEURAL_NETWORK = "neuralNetwork"
+    GRADIENT_BOOSTING = "gradientBoosting"
+    CONSTANT = "constant"

@@ -9,6 +9,7 @@ from sqlalchemy import Engine, text
 from sqlmodel import Session, col, delete
 
 from tallyport.analytics.periods import DateRange
+from tallyport.enums import SeriesKind
 from tallyport.external_series.calendars import compute_calendar_values
 from tallyport.external_series.catalogue import (
     DATA_DIRECTORY,
@@ -17,7 +18,6 @@ from tallyport.external_series.catalogue import (
     read_economic_values,
 )
 from tallyport.external_series.storage import SeriesWithValues, delete_series, insert_series
-from tallyport.forecast.engine.types import SeriesKind
 from tallyport.models.external_series import BundleVersion, ExternalSeries
 
 

@@ -8,7 +8,7 @@ from pathlib import Path
 
 from pydantic import BaseModel
 
-from tallyport.forecast.engine.types import SeriesKind
+from tallyport.enums import SeriesKind
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 ECONOMIC_VALUES_PATH = DATA_DIRECTORY / "economic_values.csv"

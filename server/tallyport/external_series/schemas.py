@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from tallyport.forecast.engine.types import DropReason, SeriesKind
+from tallyport.enums import DropReason, SeriesKind
 from tallyport.schemas import ApiModel, DecimalString, InputText, Page, PageParameters
 
 MAX_SEARCH_LENGTH = 200

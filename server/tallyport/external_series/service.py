@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlmodel import Session, col, distinct, func, select
 
 from tallyport.analytics.periods import DateRange, Period, PeriodType, list_periods
+from tallyport.enums import DropReason, SeriesKind
 from tallyport.errors import NotFoundError
 from tallyport.external_series.reading import (
     match_zone_series,
@@ -20,7 +21,6 @@ from tallyport.external_series.schemas import (
     SeriesQuery,
     SeriesSummary,
 )
-from tallyport.forecast.engine.types import DropReason, SeriesKind
 from tallyport.models.external_series import ExternalPoint, ExternalSeries
 from tallyport.models.forecast import ForecastVariable, select_latest_done_run
 from tallyport.models.zones import Zone

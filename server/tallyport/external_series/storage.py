@@ -11,7 +11,7 @@ from sqlalchemy import ColumnElement
 from sqlmodel import Session, col, delete, func, select
 
 from tallyport.bulk_copy import copy_rows
-from tallyport.forecast.engine.types import SeriesKind
+from tallyport.enums import SeriesKind
 from tallyport.models.external_series import ExternalPoint, ExternalSeries
 
 SeriesWithValues = tuple[ExternalSeries, Mapping[date, Decimal]]

@@ -4,9 +4,9 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from tallyport.enums import Metric, Scope
+from tallyport.enums import EstimatorName, Metric, Scope
 from tallyport.external_series.schemas import LocalizedText
-from tallyport.forecast.engine.types import DriverDirection, DriverKind, EstimatorName
+from tallyport.forecast.engine.types import DriverDirection, DriverKind
 from tallyport.models.forecast import FailureCode, RunState
 from tallyport.schemas import ApiModel, DecimalString
 

@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 
 from sqlmodel import Field, SQLModel
 
-from tallyport.forecast.engine.types import SeriesKind
+from tallyport.enums import SeriesKind
 from tallyport.models.columns import create_enum_type
 
 

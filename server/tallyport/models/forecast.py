@@ -10,8 +10,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel, col, select
 from sqlmodel.sql.expression import Select
 
-from tallyport.enums import Metric, Scope
-from tallyport.forecast.engine.types import DropReason, EstimatorName
+from tallyport.enums import DropReason, EstimatorName, Metric, Scope
 from tallyport.models.columns import create_enum_type
 
 

@@ -4,8 +4,7 @@ from datetime import date
 from decimal import Decimal
 
 from tallyport.analytics.periods import Period, PeriodType
-from tallyport.enums import Metric, Scope
-from tallyport.forecast.engine.types import EstimatorName
+from tallyport.enums import EstimatorName, Metric, Scope
 from tallyport.models.forecast import ForecastPoint, ForecastRun, ForecastSummary, RunState
 from tests.factories import save_row
 from tests.fakes import DEFAULT_TIME

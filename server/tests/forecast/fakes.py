@@ -1,11 +1,11 @@
 """A forecast engine whose result is known in advance."""
 
 from tallyport.analytics.periods import Period, PeriodType
+from tallyport.enums import EstimatorName
 from tallyport.forecast.engine.types import (
     Driver,
     DriverDirection,
     DriverKind,
-    EstimatorName,
     Evaluation,
     ForecastResult,
     HoldoutPoint,

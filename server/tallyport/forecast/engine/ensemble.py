@@ -8,9 +8,9 @@ import numpy as np
 from sklearn.exceptions import ConvergenceWarning as SklearnConvergenceWarning
 from statsmodels.tools.sm_exceptions import ConvergenceWarning as StatsmodelsConvergenceWarning
 
+from tallyport.enums import EstimatorName
 from tallyport.forecast.engine.arrays import FloatArray
 from tallyport.forecast.engine.estimators import Estimator, TrainingData
-from tallyport.forecast.engine.types import EstimatorName
 
 logger = logging.getLogger(__name__)
 

@@ -8,10 +8,11 @@ from sklearn.ensemble import GradientBoostingRegressor
 from sklearn.neural_network import MLPRegressor
 from statsmodels.tsa.forecasting.theta import ThetaModel
 
+from tallyport.enums import EstimatorName
 from tallyport.forecast.engine.arrays import FloatArray
 from tallyport.forecast.engine.error_learning import correct_forecast
 from tallyport.forecast.engine.gaussian_process import GaussianProcess
-from tallyport.forecast.engine.types import HORIZON_MONTHS, EstimatorName
+from tallyport.forecast.engine.types import HORIZON_MONTHS
 
 
 @dataclass(frozen=True)

@@ -6,14 +6,13 @@ from datetime import date
 
 import numpy as np
 
+from tallyport.enums import DropReason, SeriesKind
 from tallyport.forecast.engine.arrays import FloatArray
 from tallyport.forecast.engine.types import (
     HORIZON_MONTHS,
     MAX_EXTERNAL_SERIES,
     MAX_MISSING_SHARE,
-    DropReason,
     SeriesInput,
-    SeriesKind,
 )
 
 MIN_RELATIVE_DEVIATION = 1e-9

@@ -6,6 +6,7 @@ from datetime import date
 import numpy as np
 from threadpoolctl import threadpool_limits
 
+from tallyport.enums import DropReason, EstimatorName
 from tallyport.forecast.engine.adjustment import fit_adjusted_process
 from tallyport.forecast.engine.arrays import list_months
 from tallyport.forecast.engine.drivers import rank_drivers
@@ -21,8 +22,6 @@ from tallyport.forecast.engine.transform import LogTransform, fit_log_transform
 from tallyport.forecast.engine.types import (
     HORIZON_MONTHS,
     MIN_FITTED_MONTHS,
-    DropReason,
-    EstimatorName,
     ForecastInput,
     ForecastResult,
     PredictedPoint,

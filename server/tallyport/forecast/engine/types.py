@@ -5,33 +5,12 @@ from dataclasses import dataclass
 from datetime import date
 from enum import StrEnum
 
+from tallyport.enums import DropReason, EstimatorName, SeriesKind
+
 HORIZON_MONTHS = 12
 MIN_FITTED_MONTHS = 71
 MAX_EXTERNAL_SERIES = 400
 MAX_MISSING_SHARE = 0.1
-
-
-class SeriesKind(StrEnum):
-    """Origin of an external series, in descending priority under `MAX_EXTERNAL_SERIES`."""
-
-    IMPORTED = "imported"
-    ECONOMIC = "economic"
-    CALENDAR = "calendar"
-
-
-class DropReason(StrEnum):
-    MISSING_VALUES = "missingValues"
-    NO_VARIATION = "noVariation"
-    SERIES_LIMIT = "seriesLimit"
-    CONSTANT_HISTORY = "constantHistory"
-
-
-class EstimatorName(StrEnum):
-    GAUSSIAN_PROCESS = "gaussianProcess"
-    EXPONENTIAL_SMOOTHING = "exponentialSmoothing"
-    NEURAL_NETWORK = "neuralNetwork"
-    GRADIENT_BOOSTING = "gradientBoosting"
-    CONSTANT = "constant"
 
 
 class DriverKind(StrEnum):

@@ -2,9 +2,10 @@ from datetime import date
 
 import numpy as np
 
+from tallyport.enums import SeriesKind
 from tallyport.forecast.engine.arrays import list_months
 from tallyport.forecast.engine.pipeline import predict_months
-from tallyport.forecast.engine.types import ForecastInput, SeriesInput, SeriesKind
+from tallyport.forecast.engine.types import ForecastInput, SeriesInput
 
 START_MONTH = date(2019, 1, 1)
 # 72 fitted months, then 12 predicted ones.

@@ -5,9 +5,10 @@ import numpy as np
 import pandas as pd
 import pytest
 
+from tallyport.enums import SeriesKind
 from tallyport.forecast.engine.drivers import Effect, rank_drivers
 from tallyport.forecast.engine.evaluation import compute_mape
-from tallyport.forecast.engine.types import Driver, DriverDirection, DriverKind, SeriesKind
+from tallyport.forecast.engine.types import Driver, DriverDirection, DriverKind
 from tests.forecast.engine.factories import (
     MONTHS,
     build_random_panel,

@@ -1,10 +1,10 @@
 import numpy as np
 import pytest
 
+from tallyport.enums import EstimatorName
 from tallyport.forecast.engine.ensemble import combine_estimators
 from tallyport.forecast.engine.estimators import ESTIMATORS, Estimator, TrainingData
 from tallyport.forecast.engine.gaussian_process import fit_gaussian_process
-from tallyport.forecast.engine.types import EstimatorName
 from tests.forecast.engine.factories import build_seasonal_values
 
 LOG_VALUES, LOG_FUTURE = np.split(np.log(build_seasonal_values(84)), [72])

@@ -3,7 +3,7 @@ from functools import cache
 import numpy as np
 import pytest
 
-from tallyport.forecast.engine.types import DropReason, EstimatorName
+from tallyport.enums import DropReason, EstimatorName
 from tests.forecast.engine.factories import (
     build_random_panel,
     build_seasonal_values,

@@ -1,8 +1,8 @@
 import numpy as np
 import pytest
 
+from tallyport.enums import DropReason, SeriesKind
 from tallyport.forecast.engine.panel import select_external_series
-from tallyport.forecast.engine.types import DropReason, SeriesKind
 from tests.forecast.engine.factories import (
     MONTHS,
     build_random_panel,
