@@ -80,10 +80,10 @@ def require_history(
 
 def _read_months(session: Session, *, selection: Selection, today: date) -> list[MonthTotal]:
     """Return at least 72 months that end with the newest data, or none. Future months are cut."""
-    data_range = get_data_range(session, selection=selection)
+    data_range = get_data_range(session, selection=selection, max_date=today)
     if data_range is None:
         return []
-    last_month = Period.from_date(PeriodType.MONTH, min(data_range.end_date, today))
+    last_month = Period.from_date(PeriodType.MONTH, data_range.end_date)
     start_date = min(data_range.start_date, last_month.shift(1 - REQUIRED_MONTH_COUNT).start_date)
     periods = list_periods(PeriodType.MONTH, DateRange(start_date, last_month.end_date))
     ranges = [period.date_range for period in periods]

@@ -92,6 +92,13 @@ def test_future_months_do_not_count(add_months, get_forecast):
     assert get_forecast()["eligibility"]["monthCount"] == 71
 
 
+def test_future_record_does_not_move_the_counted_months(session, zone, add_months, get_forecast):
+    add_months("2019-01", 60)
+    add_trade_record(session, zone, "2062-03-05")
+
+    assert get_forecast()["eligibility"]["monthCount"] == 60
+
+
 @pytest.mark.parametrize(("last_day", "expected_month"), [("07", "2026-01"), ("08", "2026-02")])
 def test_last_month_needs_80_percent_of_usual_days(
     session, zone, add_months, get_forecast, last_day, expected_month
