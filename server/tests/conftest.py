@@ -1,5 +1,6 @@
 """Fixtures. Requests commit for real on a temporary database, which is emptied after each test."""
 
+from dataclasses import replace
 from functools import partialmethod
 
 import pytest
@@ -66,20 +67,46 @@ def job_queue():
     return FakeJobQueue()
 
 
-@pytest.fixture
-def settings(database_url):
+@pytest.fixture(scope="session")
+def default_settings(database_url):
     return ApiSettings(database_url=database_url, jwt_secret=JWT_SECRET, signup_allowlist="*")
 
 
 @pytest.fixture
-def app(session, settings, mail_sender, job_queue, clock):
-    return create_app(settings=settings, mail_sender=mail_sender, job_queue=job_queue, clock=clock)
+def settings(default_settings):
+    return default_settings.model_copy()
+
+
+@pytest.fixture(scope="session")
+def shared_client(default_settings):
+    """One app serves all tests, because a new one builds its routes and compiles its SQL again."""
+    app = create_app(
+        settings=default_settings,
+        mail_sender=FakeMailSender(),
+        job_queue=FakeJobQueue(),
+        clock=FakeClock(),
+    )
+    with TestClient(app) as client:
+        yield client
 
 
 @pytest.fixture
-def anonymous_client(app):
-    with TestClient(app) as client:
-        yield client
+def app(shared_client, session, settings, mail_sender, job_queue, clock):
+    """The shared app, with this test's settings and fakes."""
+    app = shared_client.app
+    app.state.services = replace(
+        app.state.services,
+        settings=settings,
+        mail_sender=mail_sender,
+        job_queue=job_queue,
+        clock=clock,
+    )
+    return app
+
+
+@pytest.fixture
+def anonymous_client(shared_client, app):
+    return shared_client
 
 
 @pytest.fixture
