@@ -1,5 +1,6 @@
 from http import HTTPStatus
 from typing import Annotated
+from urllib.parse import unquote
 from uuid import UUID
 
 from fastapi import APIRouter, Form, Query, UploadFile
@@ -29,7 +30,8 @@ def preview_import(
         session,
         zone=access.zone,
         import_type=import_type,
-        file_name=file.filename or "",
+        # React Native percent-encodes the file name of a multipart part.
+        file_name=unquote(file.filename or ""),
         content=file.file.read(),
         encoding=encoding,
         created_by=access.member.email,

@@ -1,3 +1,5 @@
+from urllib.parse import quote
+
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
@@ -149,6 +151,14 @@ def test_unknown_columns_are_never_stored(client, session):
 
 def test_file_over_the_size_limit_is_refused(client):
     assert post_preview(client, b"x" * (MAX_UPLOAD_BYTES + 1)).status_code == 413
+
+
+def test_percent_encoded_file_name_is_decoded(client):
+    file_name = "海关 " * 20 + "100%.csv"
+
+    preview = preview_file(client, build_trade_csv(), file_name=quote(file_name))
+
+    assert preview["fileName"] == file_name
 
 
 def test_overlong_file_name_is_refused(client):
