@@ -16,28 +16,33 @@ export function ScreenFrame({ footer, children }) {
   const insets = useSafeAreaInsets()
   const headerHeight = useContext(HeaderHeightContext)
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined
+  const bottomInset = hasTabBar ? 0 : insets.bottom
   const safeAreaPadding = {
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: hasTabBar ? 0 : insets.bottom,
+    paddingBottom: bottomInset,
   }
 
+  // KeyboardAvoidingView measures from the top of its parent, which on a stack screen includes the
+  // header. The outer view starts below the header on every screen. The keyboard covers the inset.
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={headerHeight}
-      style={styles.page}
-    >
-      <OfflineBanner />
-      <View style={[styles.page, safeAreaPadding, footer && styles.aboveFooter]}>{children}</View>
-      {footer && (
-        <View style={[styles.footer, safeAreaPadding]}>
-          <Stack gap={spacing.sm} style={[styles.footerContent, readableWidthStyle]}>
-            {footer}
-          </Stack>
-        </View>
-      )}
-    </KeyboardAvoidingView>
+    <View style={styles.page}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={headerHeight - bottomInset}
+        style={styles.page}
+      >
+        <OfflineBanner />
+        <View style={[styles.page, safeAreaPadding, footer && styles.aboveFooter]}>{children}</View>
+        {footer && (
+          <View style={[styles.footer, safeAreaPadding]}>
+            <Stack gap={spacing.sm} style={[styles.footerContent, readableWidthStyle]}>
+              {footer}
+            </Stack>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
   )
 }
 

@@ -1,5 +1,7 @@
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import {
+  Keyboard,
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
@@ -32,6 +34,12 @@ export function Sheet({ visible, title, onClose, footer, isScrollable = true, ch
   const insets = useSafeAreaInsets()
   const [{ width, height }, handleLayout] = useLayoutSize(useWindowDimensions())
   const maxHeight = height - insets.top - spacing.xl * 2
+
+  // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+  useEffect(() => {
+    if (visible) Keyboard.dismiss()
+  }, [visible])
+
   if (!visible) return null
 
   return (
@@ -65,6 +73,7 @@ export function Sheet({ visible, title, onClose, footer, isScrollable = true, ch
               </Row>
               {isScrollable ? (
                 <ScrollView
+                  alwaysBounceVertical={false}
                   keyboardShouldPersistTaps="handled"
                   contentContainerStyle={styles.section}
                 >

@@ -1,5 +1,5 @@
 import { createContext, useCallback, useContext, useState } from 'react'
-import { AccessibilityInfo, StyleSheet } from 'react-native'
+import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native'
 import { Snackbar } from 'react-native-paper'
 
 import { radii } from '@/theme'
@@ -19,6 +19,8 @@ export function ToastProvider({ children }) {
   const [message, setMessage] = useState(null)
 
   const showToast = useCallback((text) => {
+    // The keyboard would cover the toast.
+    Keyboard.dismiss()
     setMessage(text)
     AccessibilityInfo.announceForAccessibility(text)
   }, [])
