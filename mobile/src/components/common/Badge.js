@@ -6,17 +6,18 @@ import { Icon } from './Icon'
 import { Row } from './Layout'
 import { Text } from './Text'
 
+/** The label wraps in a narrow column, because truncation would remove digits. */
 export function Badge({ label, tone = 'grey', icon, accessibilityLabel }) {
   const { fill, text } = tones[tone]
   // The outer row keeps the badge at its content's width inside a column.
   return (
-    <Row>
+    <Row style={styles.container}>
       <Row gap={spacing.xs} style={[styles.badge, { backgroundColor: fill }]}>
         {icon ? <Icon name={icon} size={13} color={text} /> : null}
         <Text
           variant="caption"
           color={text}
-          numberOfLines={1}
+
           aria-label={accessibilityLabel}
           style={styles.label}
         >
@@ -28,6 +29,7 @@ export function Badge({ label, tone = 'grey', icon, accessibilityLabel }) {
 }
 
 const styles = StyleSheet.create({
-  badge: { flexShrink: 1, borderRadius: radii.pill, paddingHorizontal: 7, paddingVertical: 2 },
+  container: { maxWidth: '100%' },
+  badge: { flexShrink: 1, borderRadius: radii.card, paddingHorizontal: 7, paddingVertical: 2 },
   label: { fontSize: 11, fontWeight: '700' },
 })

@@ -18,8 +18,7 @@ export function ChangeBadge({ percent, isPlain = false, isDark = false, isMuted 
     <Text
       variant="smallStrong"
       color={isDark ? darkColors[tone] : tones[tone].text}
-      numberOfLines={1}
-      adjustsFontSizeToFit
+
       aria-label={accessibilityLabel}
       style={style}
     >

@@ -6,6 +6,8 @@ import { estimateTextWidth } from '@/utils/textWidth'
 
 import { Text } from './Text'
 
+const LINE_HEIGHT_EM = 1.22
+
 /** A one-line figure whose font size shrinks to the available width, so no digit is cut off. */
 export function FittedText({ fontSize = typography.figure.fontSize, children, ...textProps }) {
   const { fontScale } = useWindowDimensions()
@@ -14,13 +16,16 @@ export function FittedText({ fontSize = typography.figure.fontSize, children, ..
   const shrinkFactor = width > 0 ? Math.min(1, width / textWidth) : 1
 
   return (
-    <View onLayout={handleLayout} style={styles.container}>
+    <View
+      onLayout={handleLayout}
+      style={[styles.container, { minHeight: fontSize * LINE_HEIGHT_EM }]}
+    >
       <Text
         variant="figure"
         numberOfLines={1}
         adjustsFontSizeToFit
         {...textProps}
-        style={{ fontSize: fontSize * shrinkFactor, lineHeight: Math.round(fontSize * 1.22) }}
+        style={[styles.text, { fontSize: fontSize * shrinkFactor }]}
       >
         {children}
       </Text>
@@ -29,5 +34,8 @@ export function FittedText({ fontSize = typography.figure.fontSize, children, ..
 }
 
 const styles = StyleSheet.create({
-  container: { alignSelf: 'stretch' },
+  container: { alignSelf: 'stretch', justifyContent: 'center' },
+  // `adjustsFontSizeToFit` does not scale a line height. If a fixed one exceeds the rounded frame by
+  // a fraction of a pixel, no font size fits and the text shrinks to the minimum.
+  text: { lineHeight: undefined, includeFontPadding: false },
 })

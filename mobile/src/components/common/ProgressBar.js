@@ -7,7 +7,7 @@ export function ProgressBar({ fraction, label, color = colors.primary, style }) 
   const percent = Math.min(Math.max(fraction, 0), 1) * 100
   return (
     <View
-      accessible
+      accessible={Boolean(label)}
       role="progressbar"
       aria-hidden={!label}
       aria-label={label}

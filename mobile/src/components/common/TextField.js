@@ -10,15 +10,7 @@ import { Field } from './Field'
 
 const PASSWORD_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false }
 
-export function TextField({
-  label,
-  error,
-  hint,
-  isPassword = false,
-  multiline,
-  style,
-  ...inputProps
-}) {
+function TextField({ label, error, hint, isPassword = false, multiline, style, ...inputProps }) {
   const { t } = useTranslation()
   const [isRevealed, setIsRevealed] = useState(false)
 
