@@ -71,5 +71,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     borderTopColor: darkColors.border,
     borderTopWidth: 1,
+    // On Android, a tap on a view without a background reaches the chart's gesture below it.
+    backgroundColor: colors.text,
+    borderBottomLeftRadius: radii.control,
+    borderBottomRightRadius: radii.control,
   },
 })
