@@ -42,12 +42,14 @@ function DriverRow({ driver }) {
 
 export function DriversCard({ drivers }) {
   const { t } = useTranslation()
+  const hasIndividualDriver = drivers.some(({ kind }) => kind !== 'commonFactors')
+
   return (
     <Card title={t('forecast.drivers.title')}>
       {drivers.map((driver) => (
         <DriverRow key={`${driver.kind}:${driver.seriesCode}`} driver={driver} />
       ))}
-      {drivers.length > 0 ? (
+      {hasIndividualDriver ? (
         <Text variant="caption">{t('forecast.drivers.caveat')}</Text>
       ) : (
         <Text variant="small">{t('forecast.drivers.none')}</Text>

@@ -49,7 +49,7 @@ export function ForecastChartCard({ forecast }) {
         metric={metric}
         value={result.predictedTotal}
         changePercent={result.changePercent}
-        changeCaption={t('forecast.changeCaption')}
+        changeCaption={t('terms.yearOnYear')}
       />
       <Chart
         label={t('forecast.chart.label')}

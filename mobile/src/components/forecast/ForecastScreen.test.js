@@ -67,7 +67,7 @@ describe('result', () => {
   })
 
   test.each([
-    ['no driver', { result: { drivers: [] } }, /No variable stood out/],
+    ['no driver', { result: { drivers: [] } }, /No single variable stood out/],
     ['a changed history', { forecast: { hasHistoryChanged: true } }, /history has changed/],
     ['the macro scope', { result: { scope: 'macro' } }, /national trade, not of the zone/],
   ])('explains a forecast with %s', async (_, overrides, expectedText) => {

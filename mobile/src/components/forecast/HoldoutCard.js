@@ -51,6 +51,7 @@ export function HoldoutCard({ metric, points }) {
           label={t('forecast.holdout.title')}
           metric={metric}
           height={160}
+          hasZeroBaseline={false}
           points={buildPredictedPoints(points)}
           series={[buildActualSeries(t), buildPredictedSeries(t)]}
         />
