@@ -37,6 +37,14 @@ async function openEditForm({ page, t }) {
   await page.getByRole('button', { name: t('ui.edit') }).click()
 }
 
+async function causeConflict({ page, t, account: { client } }) {
+  await openEditForm({ page, t })
+  await page.getByLabel(t('policies.fields.issuer')).fill('示例海关')
+  const { items } = await client.get('/policies')
+  await client.put(`/policies/${items[0].id}`, { ...SAMPLE_POLICY, version: 1 })
+  await page.getByRole('button', { name: t('ui.save') }).click()
+}
+
 module.exports = [
   { name: 'policies-list', path: '/policies' },
   {
@@ -64,6 +72,30 @@ module.exports = [
     path: '/policies',
     createAccount: createStewardWithPolicy,
     prepare: openEditForm,
+  },
+  {
+    name: 'policy-preview',
+    path: '/policies',
+    createAccount: createStewardWithPolicy,
+    async prepare({ page, t }) {
+      await openEditForm({ page, t })
+      await page.getByText(t('policies.preview')).click()
+    },
+  },
+  {
+    name: 'policy-conflict',
+    path: '/policies',
+    createAccount: createStewardWithPolicy,
+    prepare: causeConflict,
+  },
+  {
+    name: 'policy-conflict-review',
+    path: '/policies',
+    createAccount: createStewardWithPolicy,
+    async prepare(scene) {
+      await causeConflict(scene)
+      await scene.page.getByText(scene.t('policies.reviewNewerVersion')).click()
+    },
   },
   {
     name: 'policy-new',

@@ -1,10 +1,9 @@
-import { ScrollView, StyleSheet, Text } from 'react-native'
+import { StyleSheet, Text } from 'react-native'
 import { renderRules } from 'react-native-markdown-display'
 
 import { Highlighted } from './Highlighted'
 import { isHeading } from './markdownBlocks'
-
-const MIN_COLUMN_WIDTH = 90
+import { TableScroller } from './TableScroller'
 
 function renderText(node, children, parents, nodeStyles, inheritedStyle) {
   return (
@@ -34,11 +33,10 @@ function renderListItem(node, children, [list], nodeStyles, inheritedStyle) {
 
 function renderTable(node, children, parents, nodeStyles) {
   const [headerRow] = node.children[0].children
-  const width = headerRow.children.length * MIN_COLUMN_WIDTH
   return (
-    <ScrollView key={node.key} horizontal contentContainerStyle={[styles.table, { width }]}>
+    <TableScroller key={node.key} columnCount={headerRow.children.length}>
       {renderRules.table(node, children, parents, nodeStyles)}
-    </ScrollView>
+    </TableScroller>
   )
 }
 
@@ -52,5 +50,4 @@ export const markdownRules = {
 
 const styles = StyleSheet.create({
   textGroup: { flexShrink: 1 },
-  table: { minWidth: '100%' },
 })

@@ -1,6 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 
+import '@/locales'
+
 import { HighlightContext } from './Highlighted'
 import { splitAtTerms } from './highlights'
 import { Markdown } from './Markdown'

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { getErrorMessage } from '@/api/errors'
-import { Button, Notice, Row, Sheet } from '@/components/common'
+import { Button, Notice, Row, Sheet, Text } from '@/components/common'
 import { tones } from '@/theme'
 
 import { RoleField } from './RoleField'
@@ -48,7 +48,8 @@ export function MemberSheet({ member, onClose }) {
   )
 
   return (
-    <Sheet visible title={member.email} onClose={onClose} footer={footer}>
+    <Sheet visible title={t('members.manage')} onClose={onClose} footer={footer}>
+      <Text selectable>{member.email}</Text>
       {member.status === 'invited' && (
         <Notice tone="amber" icon="email-outline" action={resendAction}>
           {t('members.invitationPending')}
