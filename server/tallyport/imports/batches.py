@@ -41,6 +41,18 @@ def list_import_batches(
     return Page[ImportBatchResponse].from_items(items, total_count=total_count, page=page)
 
 
+def read_zone_revision(session: Session, *, zone_id: UUID) -> int:
+    """Return the count of rows ever inserted plus rows ever deleted, which every change raises."""
+    row_count = func.sum(ImportBatch.rows_ok)
+    inserted_count, deleted_count = session.exec(
+        select(
+            row_count.filter(col(ImportBatch.status) != BatchStatus.PREVIEWED),
+            row_count.filter(col(ImportBatch.status) == BatchStatus.DELETED),
+        ).where(ImportBatch.zone_id == zone_id)
+    ).one()
+    return (inserted_count or 0) + (deleted_count or 0)
+
+
 def update_batch_summary(batch: ImportBatch, parsed: ParsedTable) -> None:
     """Add the valid rows of `parsed` to the row count and the date range of `batch`."""
     dates = [*parsed.count_rows_by_date(), *filter(None, (batch.start_date, batch.end_date))]

@@ -19,6 +19,7 @@ from tallyport.imports.previews import build_preview
 from tallyport.imports.rejected_rows import append_rejected_rows, delete_rejected_rows
 from tallyport.imports.schemas import ImportBatchResponse, ImportPreview
 from tallyport.imports.staging import pop_staged_table, stage_table
+from tallyport.imports.stores.conflicts import clear_duplicate_rejections
 from tallyport.imports.stores.registry import RECORD_STORES
 from tallyport.models.imports import BatchStatus, ImportBatch, ImportType
 from tallyport.models.zones import Zone
@@ -55,8 +56,8 @@ def preview_import(
     batches.delete_expired_previews(session, now=now)
     session.add(batch)
     session.flush()
-    stage_table(session, batch_id=batch.id, parsed=parsed)
     _check_duplicates(session, batch=batch, parsed=parsed)
+    stage_table(session, batch_id=batch.id, parsed=parsed)
     return build_preview(session, zone=zone, batch=batch, parsed=parsed, encoding=encoding)
 
 
@@ -100,7 +101,9 @@ def _commit_preview(session: Session, *, zone: Zone, batch: ImportBatch, now: da
     parsed = pop_staged_table(session, batch_id=batch.id)
     if (parsed.time_zone, parsed.currency) != (zone.time_zone, zone.currency):
         raise PreviewExpiredError("The zone's timeZone or currency has changed since the preview")
-    _check_duplicates(session, batch=batch, parsed=parsed)
+    if batch.checked_revision != batches.read_zone_revision(session, zone_id=zone.id):
+        clear_duplicate_rejections(parsed)
+        _check_duplicates(session, batch=batch, parsed=parsed)
     if not parsed.valid_row_count:
         raise NoValidRowsError(f"The batch with id={batch.id} has no valid row")
     RECORD_STORES[batch.type].insert_rows(session, batch=batch, parsed=parsed)
@@ -110,6 +113,8 @@ def _commit_preview(session: Session, *, zone: Zone, batch: ImportBatch, now: da
 
 def _check_duplicates(session: Session, *, batch: ImportBatch, parsed: ParsedTable) -> None:
     """Reject the current duplicates, and replace the summary and rejected rows of `batch`."""
+    # The revision is read first, so that a batch committed during the check makes it outdated.
+    batch.checked_revision = batches.read_zone_revision(session, zone_id=batch.zone_id)
     RECORD_STORES[batch.type].reject_duplicates(session, batch=batch, parsed=parsed)
     batch.rows_ok = batch.rows_rejected = 0
     batch.start_date = batch.end_date = None

@@ -4,6 +4,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
+from sqlalchemy import BigInteger
 from sqlmodel import Field, SQLModel
 
 from tallyport.enums import Source
@@ -57,6 +58,8 @@ class ImportBatch(SQLModel, table=True):
     committed_at: datetime | None = None
     ingest_key_id: UUID | None = Field(default=None, foreign_key="ingest_keys.id")
     ingest_date: date | None = None
+    checked_revision: int | None = Field(default=None, sa_type=BigInteger)
+    """The revision of the zone's records at the last check for duplicates."""
     notation_json: str = "{}"
     """The file's separator and units, which the CSV of its rejected rows repeats."""
 

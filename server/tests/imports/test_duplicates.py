@@ -97,6 +97,26 @@ def test_commit_rejects_rows_that_were_stored_since_the_preview(client):
     assert list_causes(list_rejected_rows(client, batch)) == ["duplicate_row"]
 
 
+def test_commit_accepts_rows_whose_conflicting_batch_was_deleted_since_the_preview(client):
+    conflicting_batch = import_file(client, build_trade_csv())
+    preview = preview_file(client, build_trade_csv({}, {}, {"goodsValue": "-1"}))
+    delete_batch(client, conflicting_batch)
+
+    batch = post_commit(client, preview).json()
+
+    assert batch["rowsOk"] == 1
+    assert list_causes(list_rejected_rows(client, batch)) == ["duplicate_row", "negative_number"]
+
+
+def test_commit_detects_a_change_that_keeps_the_record_count(client):
+    replaced_batch = import_file(client, build_trade_csv({"category": "Wine"}))
+    preview = preview_file(client, build_trade_csv({}, {"category": "Food"}))
+    delete_batch(client, replaced_batch)
+    import_file(client, build_trade_csv())
+
+    assert post_commit(client, preview).json()["rowsOk"] == 1
+
+
 def test_deletion_releases_keys_and_record_ids(client):
     content = build_trade_csv({}, {"recordId": "1", "category": "Food"})
     delete_batch(client, import_file(client, content))

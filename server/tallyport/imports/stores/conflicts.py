@@ -25,3 +25,11 @@ def reject_conflicting_rows(
     }
     for index, batch_id in batch_id_by_index.items():
         parsed.reject_row(index, rejections[batch_id])
+
+
+def clear_duplicate_rejections(parsed: ParsedTable) -> None:
+    """Make the duplicates valid again. Only valid rows are checked, so they have no other fault."""
+    for index, rejections in list(parsed.rejections.items()):
+        if rejections[0].cause in COLUMN_BY_DUPLICATE_CAUSE:
+            del parsed.rejections[index]
+            parsed.validity_mask[index] = True
