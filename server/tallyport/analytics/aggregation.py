@@ -12,12 +12,9 @@ from sqlalchemy import ARRAY, ColumnElement, Date, any_, literal
 from sqlmodel import Session, col, delete, select, update
 
 from tallyport.analytics.rollups import RECORD_HOUR, ROLLUPS, build_rollup_statement
+from tallyport.database import apply_batch_settings
 from tallyport.models.aggregates import Aggregate, HourlyAggregate
 from tallyport.models.records import TradeRecord
-
-# With the default of 4MB, PostgreSQL groups a large batch on disk. JIT compilation of the rollup
-# statement takes longer than its execution.
-ROLLUP_SETTINGS = "SET LOCAL work_mem = '64MB'; SET LOCAL jit = off"
 
 
 def aggregate_records(session: Session, *, batch_id: UUID, first_position: int = 0) -> None:
@@ -35,10 +32,9 @@ def delete_records(session: Session, *, zone_id: UUID, batch_id: UUID) -> None:
 
 def _run_rollups(session: Session, *, batch_id: UUID, first_position: int, sign: int) -> set[date]:
     """Return the dates of the records that were added or subtracted."""
-    connection = session.connection()
-    connection.exec_driver_sql(ROLLUP_SETTINGS)
+    apply_batch_settings(session)
     parameters = {"batch_id": batch_id, "first_position": first_position, "sign": sign}
-    return set(connection.scalars(build_rollup_statement(), parameters))
+    return set(session.connection().scalars(build_rollup_statement(), parameters))
 
 
 def _delete_empty_aggregates(session: Session, *, zone_id: UUID, dates: set[date]) -> None:

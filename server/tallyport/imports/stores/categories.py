@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlmodel import Session, col, delete, exists, select
+from sqlmodel import Session, col, delete, select
 
 from tallyport.bulk_copy import copy_rows
 from tallyport.imports.parsing.columns import Column
@@ -38,11 +38,13 @@ def add_categories(session: Session, *, zone_id: UUID, parsed: ParsedTable) -> N
 
 
 def delete_unused_categories(session: Session, *, zone_id: UUID) -> None:
-    is_used = exists().where(
-        col(MonthlyCategoryAggregate.zone_id) == zone_id,
-        col(MonthlyCategoryAggregate.category) == Category.name,
+    used_names = (
+        select(MonthlyCategoryAggregate.category)
+        .where(MonthlyCategoryAggregate.zone_id == zone_id)
+        .distinct()
     )
-    session.exec(delete(Category).where(col(Category.zone_id) == zone_id, ~is_used))
+    is_unused = col(Category.name).not_in(used_names)
+    session.exec(delete(Category).where(col(Category.zone_id) == zone_id, is_unused))
 
 
 def _read_stored_names(session: Session, *, zone_id: UUID, names: list[str]) -> set[str]:

@@ -6,6 +6,7 @@ from sqlmodel import Session, col, select
 
 from tallyport.analytics.aggregation import aggregate_records, delete_records
 from tallyport.bulk_copy import copy_rows
+from tallyport.database import apply_batch_settings
 from tallyport.imports.parsing.columns import METRIC_COLUMNS, Column
 from tallyport.imports.parsing.dates import get_instant, get_local_date, get_local_hour
 from tallyport.imports.parsing.duplicates import reject_repeated_trade_rows
@@ -31,6 +32,7 @@ COPIED_COLUMNS = (
 
 
 def reject_duplicates(session: Session, *, batch: ImportBatch, parsed: ParsedTable) -> None:
+    apply_batch_settings(session)
     unify_category_spelling(session, zone_id=batch.zone_id, parsed=parsed)
     reject_stored_record_ids(session, zone_id=batch.zone_id, parsed=parsed)
     reject_stored_keys(session, zone_id=batch.zone_id, parsed=parsed)

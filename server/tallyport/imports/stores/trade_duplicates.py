@@ -1,8 +1,8 @@
 """Finds the rows that the zone's trade records already contain.
 
 Each query probes an index once for each value, so its cost does not grow with the zone. OFFSET 0
-prevents the planner from rewriting the probes as a scan of the table. The values are passed as
-JSON, which is serialized much faster than an array parameter.
+keeps the planner from rewriting a probe, and the conditions inside it fit only one index, so stale
+statistics cannot slow it down. JSON is serialized much faster than an array parameter.
 """
 
 import json
@@ -20,21 +20,25 @@ from tallyport.imports.parsing.table import ParsedTable
 from tallyport.imports.stores.conflicts import reject_conflicting_rows
 
 STORED_RECORD_IDS_QUERY = text("""
-    SELECT record.*
+    SELECT record.source, record.record_id, record.batch_id
     FROM json_array_elements_text(CAST(:record_ids AS json)) AS candidate,
     LATERAL (
-        SELECT source, record_id, batch_id
+        SELECT zone_id, source, record_id, batch_id
         FROM trade_records
-        WHERE zone_id = :zone_id AND record_id = candidate.value
+        WHERE record_id = candidate.value
         OFFSET 0
     ) AS record
+    WHERE record.zone_id = :zone_id
 """)
 STORED_KEYS_QUERY = text("""
     WITH day AS MATERIALIZED (
         SELECT CAST(key AS date) AS local_date, value AS instants
         FROM json_each(CAST(:instants_by_date AS json))
-        WHERE CAST(key AS date)
-            IN (SELECT local_date FROM daily_aggregates WHERE zone_id = :zone_id)
+        WHERE EXISTS (
+            SELECT FROM daily_aggregates
+            WHERE zone_id = :zone_id AND local_date = CAST(key AS date)
+            OFFSET 0
+        )
     )
     SELECT DISTINCT instant.value, record.*
     FROM day, json_array_elements_text(day.instants) AS instant,
