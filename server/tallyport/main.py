@@ -1,5 +1,6 @@
 """The API application and its production entry point."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -89,4 +90,6 @@ def create_production_app() -> FastAPI:
         clock=get_system_time,
     )
     sync_bundled_series(app.state.services.database.engine, now=get_system_time())
+    # Otherwise, each full garbage collection traverses every object of the imported libraries.
+    gc.freeze()
     return app
