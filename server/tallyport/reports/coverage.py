@@ -15,15 +15,15 @@ from tallyport.models.records import MonthlyRecord
 from tallyport.reports.summary_schemas import ComparisonCoverage, RangeCoverage, ReportCoverage
 
 MIN_EVEN_COVERAGE_RATIO = Fraction(4, 5)
-"""Below this ratio of the compared ranges' covered shares, the report opens with a warning."""
+"""Below this ratio of the compared ranges' covered shares, the report has a warning."""
 
 
 def read_coverage(
-    session: Session, *, selection: Selection, figures: PeriodFigures
+    session: Session, *, selection: Selection, figures: PeriodFigures, year_to_date: PeriodFigures
 ) -> ReportCoverage:
     """Return the coverage of the period of `figures`, which must have data."""
     period = figures.period
-    bounds = DateRange(period.get_year_earlier().start_date, period.end_date)
+    bounds = DateRange(year_to_date.period.get_year_earlier().start_date, period.end_date)
     record_dates = list_record_dates(session, selection=selection, date_range=bounds)
     monthly_total_dates = _read_monthly_total_dates(session, selection=selection, bounds=bounds)
     covered_dates = sorted(monthly_total_dates.union(record_dates))
@@ -50,6 +50,7 @@ def read_coverage(
         period=count_days(period.date_range),
         previous=compare_ranges(figures.previous),
         year_earlier=compare_ranges(figures.year_earlier),
+        year_to_date=compare_ranges(year_to_date.year_earlier),
         data_through_date=covered_dates[-1],
         has_monthly_totals=has_monthly_totals(figures),
     )

@@ -53,7 +53,12 @@ def read_summary(session: Session, *, zone: Zone, period: Period, today: date) -
         tax_rate_note=zone.tax_rate_note,
         counted_sources=zone.counted_sources,
         is_provisional=not period.has_ended(today),
-        coverage=read_coverage(session, selection=selection, figures=goods_figures),
+        coverage=read_coverage(
+            session,
+            selection=selection,
+            figures=goods_figures,
+            year_to_date=year_to_date[Metric.GOODS_VALUE],
+        ),
         totals={metric: build_total(figures[metric], metric, today) for metric in Metric},
         average_order_value=build_average_order_value(goods_value, order_count),
         tax_share_percent=compute_share_percent(tax_paid, goods_value.value),

@@ -48,6 +48,7 @@ class ReportCoverage(ApiModel):
     period: RangeCoverage
     previous: ComparisonCoverage | None
     year_earlier: ComparisonCoverage | None
+    year_to_date: ComparisonCoverage | None = None
     data_through_date: date
     has_monthly_totals: bool
 

@@ -134,6 +134,15 @@ def test_uneven_coverage_gives_warning(client, session, zone, first_month, expec
     assert ("Compare with care" in generate_text(client, "2025")) is expected
 
 
+def test_uneven_year_to_date_gives_warning(client, session, zone):
+    add_monthly_records(session, zone, "2025-03", [100] * 13)
+
+    text = generate_text(client)
+
+    assert "The year to date has data for 90 of 90 days, against 31 of 90 days" in text
+    assert "本年累计90天中90天有数据，而2025年1月1日至3月31日的90天中31天有数据。" in text
+
+
 @pytest.mark.parametrize(
     ("forecast", "english", "chinese"),
     [
