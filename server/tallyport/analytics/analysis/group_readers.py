@@ -11,7 +11,7 @@ from tallyport.analytics.analysis.groups import Change, Group
 from tallyport.analytics.analysis.schemas import Dimension
 from tallyport.analytics.breakdowns import read_age_band_totals, read_category_totals
 from tallyport.analytics.comparisons import Comparison, PeriodFigures, read_period_figures
-from tallyport.analytics.coverage import list_record_dates
+from tallyport.analytics.coverage import has_monthly_records, list_record_dates
 from tallyport.analytics.periods import DateRange, Period, PeriodType, list_periods
 from tallyport.analytics.selection import Selection
 
@@ -32,14 +32,17 @@ def read_groups(
         totals = read_totals(session, selection=selection, date_range=date_range)
         return {str(key): value for key, value in totals.items()}
 
+    def is_reported_in_trade_records(date_range: DateRange) -> bool:
+        if has_monthly_records(session, selection=selection, date_range=date_range):
+            return False
+        return bool(list_record_dates(session, selection=selection, date_range=date_range))
+
     def read_changes(comparison: Comparison | None) -> dict[str, Change]:
         if comparison is None:
             return {}
         current = read_values(comparison.current_range)
         earlier = read_values(comparison.earlier_range)
-        has_records = current or list_record_dates(
-            session, selection=selection, date_range=comparison.current_range
-        )
+        has_records = current or is_reported_in_trade_records(comparison.current_range)
         default_value = Decimal(0) if has_records else None
         return {
             key: Change(current.get(key, default_value), earlier.get(key))

@@ -2,6 +2,7 @@ import pytest
 
 from tests.analytics.analysis.factories import add_category_sales
 from tests.analytics.analysis.queries import get_analysis, list_rows
+from tests.analytics.factories import add_monthly_record, add_trade_record
 
 
 def list_declining_rows(client, *field_names):
@@ -28,6 +29,14 @@ def test_period_without_data_has_no_declining_category(client, session, zone):
     add_category_sales(session, zone, {"2026-02-10": {"A": 100}})
 
     assert list_declining_rows(client) == []
+
+
+def test_direction_reported_as_a_monthly_total_has_no_declining_category(client, session, zone):
+    add_trade_record(session, zone, "2026-02-10", direction="export")
+    add_trade_record(session, zone, "2026-03-10", direction="import")
+    add_monthly_record(session, zone, "2026-03", direction="export")
+
+    assert get_analysis(client, "2026-03", direction="export")["decliningCategories"] == []
 
 
 def test_categories_are_ranked_by_lost_value(client, session, zone):
