@@ -59,6 +59,11 @@ class Language(StrEnum):
     ENGLISH = "en"
     CHINESE = "zh"
 
+    @classmethod
+    def _missing_(cls, value: object) -> "Language | None":
+        """Accept a language tag with a region or script, such as zh-CN."""
+        return next((member for member in cls if str(value).startswith(f"{member}-")), None)
+
 
 class SeriesKind(StrEnum):
     """Origin of an external series, in the order in which a forecast prefers them."""

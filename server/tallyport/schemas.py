@@ -3,7 +3,14 @@
 from decimal import Decimal
 from typing import Annotated, Generic, Self, TypeVar
 
-from pydantic import BaseModel, ConfigDict, Field, PlainSerializer, StringConstraints
+from pydantic import (
+    BaseModel,
+    ConfigDict,
+    Field,
+    PlainSerializer,
+    StringConstraints,
+    model_validator,
+)
 from pydantic.alias_generators import to_camel
 
 DEFAULT_PAGE_SIZE = 50
@@ -32,7 +39,18 @@ class ApiModel(BaseModel):
     )
 
 
-class PageParameters(ApiModel):
+class InputModel(ApiModel):
+    """A body or query in which a null or empty field is the same as an omitted one."""
+
+    @model_validator(mode="before")
+    @classmethod
+    def drop_empty_fields(cls, data: object) -> object:
+        if not isinstance(data, dict):
+            return data
+        return {name: value for name, value in data.items() if value not in (None, "")}
+
+
+class PageParameters(InputModel):
     offset: int = Field(default=0, ge=0, le=MAX_PAGE_OFFSET)
     limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
 

@@ -10,10 +10,10 @@ from tallyport.analytics.analysis.schemas import SummaryPeriodKey, SummaryPeriod
 from tallyport.analytics.periods import Period, PeriodType
 from tallyport.enums import Language
 from tallyport.reports.summary_schemas import ReportSummary
-from tallyport.schemas import ApiModel
+from tallyport.schemas import ApiModel, InputModel
 
 
-class ReportRequest(ApiModel):
+class ReportRequest(InputModel):
     period_type: SummaryPeriodType
     period_key: SummaryPeriodKey
     language: Language = Language.ENGLISH

@@ -5,7 +5,7 @@ from babel.numbers import is_currency
 from pydantic import AfterValidator, Field
 
 from tallyport.enums import Language, Source
-from tallyport.schemas import ApiModel, InputText
+from tallyport.schemas import ApiModel, InputModel, InputText
 
 MAX_ZONE_NAME_LENGTH = 100
 MAX_TAX_RATE_NOTE_LENGTH = 500
@@ -44,7 +44,7 @@ CountedSources = Annotated[
 ]
 
 
-class ZoneCreate(ApiModel):
+class ZoneCreate(InputModel):
     name: ZoneName
     currency: CurrencyCode
     time_zone: TimeZoneId

@@ -8,7 +8,7 @@ from pydantic import AfterValidator, Field, StringConstraints
 from tallyport.analytics.periods import Period, PeriodType
 from tallyport.analytics.schemas import ComparisonResponse, DirectionFilter
 from tallyport.enums import Metric, Source
-from tallyport.schemas import ApiModel, DecimalString, InputText
+from tallyport.schemas import ApiModel, DecimalString, InputModel, InputText
 
 MAX_CATEGORY_LENGTH = 200
 
@@ -27,7 +27,7 @@ class Dimension(StrEnum):
     AGE_BAND = "ageBand"
 
 
-class AnalysisQuery(ApiModel):
+class AnalysisQuery(InputModel):
     period_key: SummaryPeriodKey | None = None
     period_type: SummaryPeriodType = Field(
         default=PeriodType.MONTH, description="The type of the default period, without periodKey."
@@ -36,7 +36,7 @@ class AnalysisQuery(ApiModel):
     metric: Metric = Metric.GOODS_VALUE
     direction: DirectionFilter = DirectionFilter.BOTH
     source: Source | None = None
-    category: InputText | None = Field(default=None, min_length=1, max_length=MAX_CATEGORY_LENGTH)
+    category: InputText | None = Field(default=None, max_length=MAX_CATEGORY_LENGTH)
     compare_whole_period: bool = Field(
         default=False, description="Compare a running period with the whole earlier period."
     )

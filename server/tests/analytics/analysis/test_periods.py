@@ -60,6 +60,6 @@ def test_period_keys_are_periods_with_data_and_running_period(client, session, z
     assert get_analysis(client)["periodKeys"] == ["2026-04", "2026-02", "2025-12"]
 
 
-@pytest.mark.parametrize("period_key", ["2026-13", "2026-Q5", "2026-03-01", "0000", "9999", ""])
+@pytest.mark.parametrize("period_key", ["2026-13", "2026-Q5", "2026-03-01", "0000", "9999"])
 def test_invalid_period_key_is_rejected(client, period_key):
     assert client.get("/analysis", params={"periodKey": period_key}).status_code == 422
