@@ -3,6 +3,7 @@
 import re
 
 from tallyport.policies.errors import KeywordTooShortError, TooManySearchWordsError
+from tallyport.text import FULL_WIDTH_TRANSLATION
 
 MIN_KEYWORD_LENGTH = 2
 MAX_SEARCH_WORD_COUNT = 30
@@ -28,11 +29,8 @@ MARKDOWN_MARKER_PATTERN = re.compile(
     """,
     re.MULTILINE | re.VERBOSE,
 )
-FULL_WIDTH_OFFSET = ord("！") - ord("!")
 # U+0130 is the only character that `str.lower` turns into two.
-NORMALIZATION_TABLE = {ord("İ"): ord("i")} | {
-    code_point + FULL_WIDTH_OFFSET: code_point for code_point in range(ord("!"), ord("~") + 1)
-}
+NORMALIZATION_TABLE = FULL_WIDTH_TRANSLATION | {ord("İ"): "i"}
 
 
 def strip_markdown(markdown: str) -> str:

@@ -7,7 +7,8 @@ from typing import NamedTuple
 from tallyport.imports.errors import DuplicateColumnError
 from tallyport.imports.parsing.aliases import HEADER_ALIASES
 from tallyport.imports.parsing.columns import Column, TableSchema
-from tallyport.imports.parsing.text import FULL_WIDTH_TRANSLATION, normalize_keyword
+from tallyport.imports.parsing.text import normalize_keyword
+from tallyport.text import FULL_WIDTH_TRANSLATION
 
 UNIT_SUFFIX_PATTERN = re.compile(r"(.+?)[(\[【/](?:单位:)?(.*?)[)\]】]?")
 HEADER_KEYWORDS = {

@@ -7,6 +7,7 @@ from enum import StrEnum
 from typing import TypeVar
 
 from tallyport.imports.parsing.rejections import Cause, InvalidCellError
+from tallyport.text import FULL_WIDTH_TRANSLATION
 
 EnumT = TypeVar("EnumT", bound=StrEnum)
 
@@ -15,9 +16,7 @@ MAX_RECORD_ID_LENGTH = 100
 MAX_SERIES_TEXT_LENGTH = 200
 
 FORMULA_PREFIXES = tuple("=+-@＝＋－＠")
-FULL_WIDTH_OFFSET = ord("Ａ") - ord("A")
 ZERO_WIDTH_TRANSLATION = dict.fromkeys(map(ord, "\u200b\u200e\u200f\u202c\u202d\u2060\ufeff"), "")
-FULL_WIDTH_TRANSLATION = {code + FULL_WIDTH_OFFSET: chr(code) for code in range(0x21, 0x7F)}
 CELL_TRANSLATION = FULL_WIDTH_TRANSLATION | ZERO_WIDTH_TRANSLATION | {0xFFE5: "¥", 0x2212: "-"}
 # A name keeps its full-width punctuation, which is correct in Chinese.
 NAME_TRANSLATION = ZERO_WIDTH_TRANSLATION | {
