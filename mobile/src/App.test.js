@@ -85,6 +85,18 @@ describe('sign-out', () => {
     expect(app.device.tokens).toBeNull()
   })
 
+  test('is available on Create zone, also with text entered', async () => {
+    const api = createStandInApi()
+    api.state.profile.zones = []
+    await renderWithStandIn({ api })
+    fireEvent.changeText(await screen.findByLabelText('Zone name'), 'Harbour Zone')
+
+    await pressButton('Sign out')
+    await pressDialogButton('Sign out')
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen()
+  })
+
   test('removes the zone’s data from the device, also while offline', async () => {
     const app = await renderLoadedLive()
     await app.setOnline(false)

@@ -1,6 +1,6 @@
 import { SAMPLE_ZONE } from './zones'
 
-export const SAMPLE_USER_ID = '00000000-0000-4000-8000-00000000b001'
+const SAMPLE_USER_ID = '00000000-0000-4000-8000-00000000b001'
 
 export function createState({ role }) {
   return {

@@ -3,7 +3,6 @@ export const SAMPLE_ZONE = {
   name: 'Sample Zone',
   currency: 'CNY',
   timeZone: 'Asia/Shanghai',
-  utcOffsetMinutes: 480,
   taxRateNote: '',
   countedSources: ['customs', 'warehouse', 'mall'],
   hasData: true,

@@ -12,7 +12,7 @@ export function Header({ options, onBack }) {
   const insets = useSafeAreaInsets()
   const zone = useCurrentZone()
   // Both sides have the same width, which centres the title.
-  const sideStyle = [styles.side, options.headerRight && styles.wideSide]
+  const sideStyle = [styles.side, options.renderActions && styles.wideSide]
 
   return (
     <View
@@ -48,7 +48,7 @@ export function Header({ options, onBack }) {
             </Text>
           )}
         </View>
-        <View style={[sideStyle, styles.rightSide]}>{options.headerRight?.()}</View>
+        <View style={[sideStyle, styles.rightSide]}>{options.renderActions?.()}</View>
       </View>
     </View>
   )

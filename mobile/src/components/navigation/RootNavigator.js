@@ -63,6 +63,7 @@ export function RootNavigator() {
           options={{ title: t('navigation.createZone'), isZoneHidden: true }}
         />
       </Stack.Protected>
+      <Stack.Screen name="+not-found" options={{ title: t('auth.appName') }} />
     </Stack>
   )
 }

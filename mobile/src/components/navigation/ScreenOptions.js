@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router'
 
 /** Overrides the header of the enclosing screen. Takes `title` and `headerRight`. */
-export function ScreenOptions(options) {
-  return <Stack.Screen options={options} />
+export function ScreenOptions({ headerRight, ...options }) {
+  // Under its own name, the hidden native header would render `headerRight` a second time.
+  return <Stack.Screen options={{ ...options, renderActions: headerRight }} />
 }

@@ -32,7 +32,7 @@ function HeaderActions() {
 
 const SCREEN_OPTIONS = {
   header: ({ options }) => <Header options={options} />,
-  headerRight: () => <HeaderActions />,
+  renderActions: () => <HeaderActions />,
   sceneStyle: { backgroundColor: colors.page },
 }
 
