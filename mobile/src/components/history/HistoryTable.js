@@ -10,14 +10,23 @@ import { DIRECTIONS } from '@/utils/dimensions'
 import { HistoryRow } from './HistoryRow'
 import { buildHistoryCsv, buildTotalRow } from './tableRows'
 
-function buildColumns({ granularity, direction, hasDirectionColumns, t }) {
-  const directionColumns = DIRECTIONS.map((key) => ({ key, title: t(`terms.direction.${key}`) }))
+// The number of characters that fit in a column whose `flex` is 1, on a small phone with large text.
+const CHARACTERS_PER_FLEX = 6
+
+/** A figure cannot wrap, so the value columns widen with `totalText`, the longest one. */
+function buildColumns({ granularity, direction, hasDirectionColumns, totalText, t }) {
+  const flex = Math.max(totalText.length / CHARACTERS_PER_FLEX, 1)
+  const directionColumns = DIRECTIONS.map((key) => ({
+    key,
+    title: t(`terms.direction.${key}`),
+    flex,
+  }))
   const valueTitle = t(direction === 'both' ? 'terms.total' : `terms.direction.${direction}`)
   const periodOnPeriodColumn = { key: 'periodOnPeriod', title: t('history.periodOnPeriodShort') }
   return [
-    { key: 'period', title: t(`terms.periodType.${granularity}`), flex: 1.2 },
+    { key: 'period', title: t(`terms.periodType.${granularity}`), flex: 1.1 },
     ...(hasDirectionColumns ? directionColumns : []),
-    { key: 'value', title: valueTitle, isStrong: true, flex: 1.1 },
+    { key: 'value', title: valueTitle, isStrong: true, flex },
     ...(granularity === 'year' ? [] : [periodOnPeriodColumn]),
     { key: 'yearOnYear', title: t('terms.yearOnYearShort') },
   ]
@@ -32,13 +41,15 @@ function useTableContent(history, { granularity, direction, metric }) {
   return useMemo(() => {
     const points = history?.points ?? []
     const hasDirectionColumns = direction === 'both' && isTablet
+    const columnFormat = formatter.createColumnFormat(
+      metric,
+      points.map((point) => point.value),
+    )
+    const totalText = columnFormat.formatValue(history?.total)
     const layout = {
-      ...formatter.createColumnFormat(
-        metric,
-        points.map((point) => point.value),
-      ),
+      ...columnFormat,
       formatPeriod: granularity === 'day' ? formatter.formatShortPeriod : formatter.formatPeriod,
-      columns: buildColumns({ granularity, direction, hasDirectionColumns, t }),
+      columns: buildColumns({ granularity, direction, hasDirectionColumns, totalText, t }),
       hasDirectionLine: direction === 'both' && !isTablet,
     }
     return { layout, rows: history ? [...points, buildTotalRow(history)].reverse() : [] }
