@@ -19,6 +19,11 @@ const PATTERNS = {
   },
 }
 
+/** Uses the local calendar date. `toISOString` would give the previous day east of UTC. */
+export function formatIsoDate(date) {
+  return format(date, 'yyyy-MM-dd')
+}
+
 /** Returns the type of a period key: `2026-03-01`, `2026-03`, `2026-Q1` or `2026`. */
 export function getPeriodType(periodKey) {
   if (periodKey.includes('Q')) return 'quarter'

@@ -31,7 +31,7 @@ function AnalysisEmptyState({ periodKey }) {
       action={
         canManageZone && {
           label: t('analysis.empty.importData'),
-          onPress: () => router.push('/imports'),
+          onPress: () => router.navigate('/imports'),
         }
       }
     />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
-import { buildAgeBandSlices } from '@/components/ageBands/ageBandSlices'
 import { DonutChart } from '@/components/charts'
+import { buildAgeBandSlices } from '@/components/charts/ageBandSlices'
 import { Divider, Notice, QueryState, Text } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
 

@@ -28,7 +28,16 @@ export function Badge({ label, tone = 'grey', icon, accessibilityLabel }) {
   )
 }
 
+export function BadgeRow({ children }) {
+  return (
+    <Row gap={spacing.xs} style={styles.badgeRow}>
+      {children}
+    </Row>
+  )
+}
+
 const styles = StyleSheet.create({
+  badgeRow: { flexWrap: 'wrap' },
   container: { maxWidth: '100%' },
   badge: { flexShrink: 1, borderRadius: radii.card, paddingHorizontal: 7, paddingVertical: 2 },
   label: { fontSize: 11, fontWeight: '700' },

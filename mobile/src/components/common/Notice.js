@@ -1,5 +1,7 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
+import { getErrorMessage } from '@/api/errors'
 import { radii, spacing, tones } from '@/theme'
 
 import { Button } from './Button'
@@ -35,6 +37,12 @@ export function Notice({ tone = 'blue', icon = TONE_ICONS[tone], title, action, 
       </Stack>
     </Row>
   )
+}
+
+/** Shows the message of `error`, or nothing without one. */
+export function ErrorNotice({ error }) {
+  const { t } = useTranslation()
+  return error ? <Notice tone="red">{getErrorMessage(error, t)}</Notice> : null
 }
 
 const styles = StyleSheet.create({

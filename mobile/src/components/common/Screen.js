@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { colors, spacing } from '@/theme'
 
-import { CardList } from './CardList'
 import { Stack } from './Layout'
 import { OfflineBanner } from './OfflineBanner'
 import { readableWidthStyle, useScrollProps } from './useScrollProps'
@@ -59,14 +58,6 @@ export function Screen({ footer, ...paneProps }) {
   return (
     <ScreenFrame footer={footer}>
       <ScrollPane {...paneProps} />
-    </ScreenFrame>
-  )
-}
-
-export function ListScreen({ footer, ...listProps }) {
-  return (
-    <ScreenFrame footer={footer}>
-      <CardList {...listProps} />
     </ScreenFrame>
   )
 }

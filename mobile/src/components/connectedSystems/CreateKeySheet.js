@@ -1,10 +1,10 @@
 import { useController, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { getErrorMessage } from '@/api/errors'
 import { createIngestKey } from '@/api/ingestKeys'
 import {
   Button,
+  ErrorNotice,
   Field,
   FormTextField,
   Notice,
@@ -90,7 +90,7 @@ export function CreateKeySheet({ onClose }) {
           onChange={sourceField.onChange}
         />
       </Field>
-      {creation.error && <Notice tone="red">{getErrorMessage(creation.error, t)}</Notice>}
+      <ErrorNotice error={creation.error} />
     </Sheet>
   )
 }

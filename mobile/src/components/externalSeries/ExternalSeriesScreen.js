@@ -30,7 +30,7 @@ export function ExternalSeriesScreen() {
   if (!isTablet) {
     return (
       <ScreenFrame>
-        <SeriesList {...listProps} onSelect={(id) => router.push(`/external-series/${id}`)} />
+        <SeriesList {...listProps} onSelect={(id) => router.navigate(`/external-series/${id}`)} />
       </ScreenFrame>
     )
   }

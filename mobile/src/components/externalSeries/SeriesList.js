@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next'
 import {
   Button,
   CardHeader,
-  CardList,
   EmptyState,
   Notice,
-  QueryState,
+  QueryList,
   SearchField,
   StatRow,
 } from '@/components/common'
@@ -62,11 +61,10 @@ export function SeriesList({ query, searchText, onSearchTextChange, selectedId, 
   }
 
   return (
-    <CardList
+    <QueryList
       query={query}
       data={items}
       renderItem={renderItem}
-      onRefresh={query.refetch}
       keyboardDismissMode="on-drag"
       header={
         <>
@@ -87,21 +85,17 @@ export function SeriesList({ query, searchText, onSearchTextChange, selectedId, 
               variant="text"
               icon="plus"
               label={t('externalSeries.addSeries')}
-              onPress={() => router.push('/imports?type=externalSeries')}
+              onPress={() => router.navigate('/imports?type=externalSeries')}
             />
           }
         />
       }
       empty={
-        <QueryState query={query} skeleton="list">
-          {() => (
-            <EmptyState
-              icon="magnify"
-              title={t('externalSeries.noMatchTitle')}
-              message={t('externalSeries.noMatchMessage')}
-            />
-          )}
-        </QueryState>
+        <EmptyState
+          icon="magnify"
+          title={t('externalSeries.noMatchTitle')}
+          message={t('externalSeries.noMatchMessage')}
+        />
       }
     />
   )

@@ -15,7 +15,7 @@ function NextSteps({ forecast }) {
   const stewardMessageKey = canRun ? 'forecast.empty.ready' : 'forecast.empty.needsData'
   const importAction = {
     label: t('forecast.empty.openImport'),
-    onPress: () => router.push('/imports?type=macro'),
+    onPress: () => router.navigate('/imports?type=macro'),
   }
 
   return (

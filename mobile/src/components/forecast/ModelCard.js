@@ -33,7 +33,7 @@ export function ModelCard({ forecast }) {
           used: variablesUsed,
           dropped: result.variablesDropped,
         })}
-        onPress={canManageZone ? () => router.push('/external-series') : undefined}
+        onPress={canManageZone ? () => router.navigate('/external-series') : undefined}
       />
     </Card>
   )

@@ -17,7 +17,7 @@ function diagnoseEmptyHistory({ history, filters, canManageZone }) {
   }
   if (!filters.coverage.dataRange) {
     const cause = filters.granularity === 'day' ? 'noTradeRecords' : filters.scope
-    return { cause, onPress: canManageZone && (() => router.push('/imports')) }
+    return { cause, onPress: canManageZone && (() => router.navigate('/imports')) }
   }
   if (filters.direction !== 'both') {
     return { cause: 'direction', onPress: () => filters.setDirection('both') }

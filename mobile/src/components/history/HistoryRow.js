@@ -1,12 +1,21 @@
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 
+import { DirectionValues } from '@/components/charts/DirectionValues'
 import { ChangeBadge, Row, TableRow, Text, Touchable } from '@/components/common'
-import { DirectionValues } from '@/components/directions/DirectionValues'
 import { colors, spacing, tones } from '@/theme'
 
 import { formatRowMarks } from './tableRows'
+
+// Below this window width, divided by the font scale, a column is too narrow for a filled badge.
+const FILLED_BADGE_MIN_WIDTH = 380
+
+function ChangeCell({ percent }) {
+  const { width, fontScale } = useWindowDimensions()
+  const isPlain = width / fontScale < FILLED_BADGE_MIN_WIDTH
+  return <ChangeBadge percent={percent} isPlain={isPlain} style={styles.plainChange} />
+}
 
 export const HistoryRow = memo(function HistoryRow({ row, layout, onDrillDown }) {
   const { t } = useTranslation()
@@ -21,8 +30,8 @@ export const HistoryRow = memo(function HistoryRow({ row, layout, onDrillDown })
     import: formatValue(row.importValue),
     export: formatValue(row.exportValue),
     value: formatValue(row.value),
-    periodOnPeriod: <ChangeBadge percent={row.periodOnPeriodPercent} />,
-    yearOnYear: <ChangeBadge percent={row.yearOnYearPercent} />,
+    periodOnPeriod: <ChangeCell percent={row.periodOnPeriodPercent} />,
+    yearOnYear: <ChangeCell percent={row.yearOnYearPercent} />,
   }
   if (canDrillDown) {
     cells.period = (
@@ -41,7 +50,7 @@ export const HistoryRow = memo(function HistoryRow({ row, layout, onDrillDown })
     >
       <TableRow columns={columns} cells={cells} isStrong={isTotal} />
       {(hasDirectionLine || marks !== '') && (
-        <Row isSpread style={styles.details}>
+        <Row isSpread isWrapping style={styles.details}>
           {hasDirectionLine && <DirectionValues values={row} formatValue={formatValue} />}
           <Text variant="caption" color={tones.amber.text}>
             {marks}
@@ -53,12 +62,7 @@ export const HistoryRow = memo(function HistoryRow({ row, layout, onDrillDown })
 })
 
 const styles = StyleSheet.create({
+  plainChange: { fontSize: 11 },
   total: { backgroundColor: colors.titleStrip },
-  details: {
-    flexWrap: 'wrap',
-    rowGap: 0,
-    marginTop: -6,
-    paddingHorizontal: spacing.md,
-    paddingBottom: 10,
-  },
+  details: { marginTop: -6, paddingHorizontal: spacing.md, paddingBottom: 10 },
 })

@@ -2,8 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { Button, ChoiceRow, Divider, Notice, Pill, Sheet } from '@/components/common'
-import { DateField } from '@/components/dates/DateField'
+import { Button, ChoiceRow, DateField, Divider, Notice, Pill, Sheet } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
 import { spacing } from '@/theme'
 

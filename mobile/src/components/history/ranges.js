@@ -4,10 +4,9 @@ import { addYears } from 'date-fns/addYears'
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths'
 import { differenceInCalendarYears } from 'date-fns/differenceInCalendarYears'
-import { formatISO } from 'date-fns/formatISO'
 import { parseISO } from 'date-fns/parseISO'
 
-import { getPeriodType } from '@/utils/dateFormat'
+import { formatIsoDate, getPeriodType } from '@/utils/dateFormat'
 
 /**
  * @typedef {{startDate: string, endDate: string}} DateRange Inclusive ISO dates.
@@ -40,10 +39,6 @@ export const GRANULARITIES = {
     defaultCount: 10,
     finer: 'month',
   },
-}
-
-function formatIsoDate(date) {
-  return formatISO(date, { representation: 'date' })
 }
 
 export function getPeriodKey(date, granularity) {

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 
-import { Badge, ListRow, Row, Text } from '@/components/common'
+import { Badge, BadgeRow, ListRow, Text } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
-import { spacing } from '@/theme'
 
 import { describeBatchContent, IMPORT_TYPES } from './importTypes'
 
@@ -21,7 +19,7 @@ export function BatchRow({ batch, onPress }) {
       subtitle={
         <>
           <Text variant="caption">{describeBatchContent(batch, t, formatter)}</Text>
-          <Row gap={spacing.xs} style={styles.badges}>
+          <BadgeRow>
             {isDeleted && <Badge icon="delete-outline" label={t('imports.deletedBadge')} />}
             <Badge
               tone={isDeleted ? 'grey' : 'green'}
@@ -31,13 +29,9 @@ export function BatchRow({ batch, onPress }) {
               tone={isDeleted || batch.rowsRejected === 0 ? 'grey' : 'red'}
               label={t('imports.rejectedBadge', { count: batch.rowsRejected })}
             />
-          </Row>
+          </BadgeRow>
         </>
       }
     />
   )
 }
-
-const styles = StyleSheet.create({
-  badges: { flexWrap: 'wrap', marginTop: 2 },
-})

@@ -1,9 +1,8 @@
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
-import { getErrorMessage } from '@/api/errors'
 import { deleteImportBatch } from '@/api/imports'
-import { Button, Notice, Sheet, Stack, Text, useConfirm, useToast } from '@/components/common'
+import { Button, ErrorNotice, Sheet, Stack, Text, useConfirm, useToast } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useZoneMutation } from '@/hooks/useZoneMutation'
 import { spacing } from '@/theme'
@@ -32,7 +31,7 @@ export function BatchSheet({ batch, onClose }) {
 
   function openRejectedRows() {
     onClose()
-    router.push(`/imports/${batch.id}`)
+    router.navigate(`/imports/${batch.id}`)
   }
 
   return (
@@ -49,7 +48,7 @@ export function BatchSheet({ batch, onClose }) {
         </Text>
       </Stack>
       <RowCountTiles batch={batch} />
-      {deletion.error && <Notice tone="red">{getErrorMessage(deletion.error, t)}</Notice>}
+      <ErrorNotice error={deletion.error} />
       {batch.rowsRejected > 0 && (
         <Button
           variant="secondary"

@@ -1,9 +1,8 @@
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
-import { getErrorMessage } from '@/api/errors'
 import { commitImportBatch } from '@/api/imports'
-import { Button, Notice, useToast } from '@/components/common'
+import { Button, ErrorNotice, Notice, useToast } from '@/components/common'
 import { useZoneMutation } from '@/hooks/useZoneMutation'
 
 // The server answers `not_found` once it has removed an expired preview.
@@ -33,7 +32,7 @@ export function CommitFooter({ preview, onRepeatUpload }) {
   const labelKey = commit.isPending ? 'imports.committing' : 'imports.commit'
   return (
     <>
-      {commit.error && <Notice tone="red">{getErrorMessage(commit.error, t)}</Notice>}
+      <ErrorNotice error={commit.error} />
       <Button
         label={t(labelKey, { count: preview.rowsOk, context: preview.type })}
         loading={commit.isPending}

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next'
 import { listImportBatches } from '@/api/imports'
 import {
   CardHeader,
-  CardList,
   Columns,
   EmptyState,
-  QueryState,
+  QueryList,
   ScreenFrame,
   ScrollPane,
 } from '@/components/common'
@@ -24,17 +23,13 @@ function ImportHistory({ header }) {
   const { t } = useTranslation()
   const query = useZoneInfiniteQuery('importBatches', listImportBatches)
   const [selectedId, setSelectedId] = useState(null)
-  const batches = query.data?.items ?? []
-  const selectedBatch = batches.find((batch) => batch.id === selectedId)
+  const selectedBatch = query.data?.items.find((batch) => batch.id === selectedId)
 
   return (
     <>
-      <CardList
+      <QueryList
         query={query}
-        data={batches}
-        keyExtractor={(batch) => batch.id}
         renderItem={({ item }) => <BatchRow batch={item} onPress={() => setSelectedId(item.id)} />}
-        onRefresh={query.refetch}
         header={header}
         cardHeader={
           <CardHeader
@@ -43,15 +38,11 @@ function ImportHistory({ header }) {
           />
         }
         empty={
-          <QueryState query={query} skeleton="list">
-            {() => (
-              <EmptyState
-                icon="database-import-outline"
-                title={t('imports.emptyTitle')}
-                message={t('imports.emptyMessage')}
-              />
-            )}
-          </QueryState>
+          <EmptyState
+            icon="database-import-outline"
+            title={t('imports.emptyTitle')}
+            message={t('imports.emptyMessage')}
+          />
         }
       />
       {selectedBatch && <BatchSheet batch={selectedBatch} onClose={() => setSelectedId(null)} />}

@@ -31,7 +31,7 @@ export function NewImportCard({ type, onTypeChange }) {
       return
     }
     setImportDraft({ file, type })
-    router.push('/imports/preview')
+    router.navigate('/imports/preview')
   }
 
   return (

@@ -80,7 +80,7 @@ export function PreviewRowsCard({ preview }) {
           <Button
             variant="text"
             label={t('imports.allRejectedRows')}
-            onPress={() => router.push(`/imports/${preview.id}`)}
+            onPress={() => router.navigate(`/imports/${preview.id}`)}
           />
         )
       }

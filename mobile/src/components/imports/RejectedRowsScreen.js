@@ -7,10 +7,10 @@ import {
   Button,
   CardHeader,
   EmptyState,
-  ListScreen,
   Notice,
-  QueryState,
+  QueryList,
   Row,
+  ScreenFrame,
   Stack,
   Text,
 } from '@/components/common'
@@ -61,45 +61,38 @@ export function RejectedRowsScreen() {
   const { batchId } = useLocalSearchParams()
   const query = useZoneInfiniteQuery('rejectedRows', listRejectedRows, { batchId })
   const shareRows = useShareServerCsv(getRejectedRowsCsv)
-  const rows = query.data?.items ?? []
-  const hasRows = rows.length > 0
+  const hasRows = query.data?.items.length > 0
+  const shareButton = (
+    <Button
+      icon="share-variant-outline"
+      label={t('ui.shareCsv')}
+      loading={shareRows.isPending}
+      disabled={shareRows.isDisabled}
+      onPress={() => shareRows.mutate({ batchId })}
+    />
+  )
 
   return (
-    <ListScreen
-      query={query}
-      data={rows}
-      renderItem={({ item }) => <RejectedRow row={item} />}
-      onRefresh={query.refetch}
-      header={hasRows && <Notice>{t('imports.correctionHint')}</Notice>}
-      cardHeader={
-        <CardHeader
-          title={t('imports.rejectedRows')}
-          caption={formatNumber(query.data?.totalCount)}
-        />
-      }
-      empty={
-        <QueryState query={query} skeleton="list">
-          {() => (
-            <EmptyState
-              icon="check-circle-outline"
-              tone="green"
-              title={t('imports.noRejectedRows')}
-            />
-          )}
-        </QueryState>
-      }
-      footer={
-        hasRows && (
-          <Button
-            icon="share-variant-outline"
-            label={t('ui.shareCsv')}
-            loading={shareRows.isPending}
-            disabled={shareRows.isDisabled}
-            onPress={() => shareRows.mutate({ batchId })}
+    <ScreenFrame footer={hasRows && shareButton}>
+      <QueryList
+        query={query}
+        renderItem={({ item }) => <RejectedRow row={item} />}
+        header={hasRows && <Notice>{t('imports.correctionHint')}</Notice>}
+        cardHeader={
+          <CardHeader
+            title={t('imports.rejectedRows')}
+            caption={formatNumber(query.data?.totalCount)}
           />
-        )
-      }
-    />
+        }
+        empty={
+          <EmptyState
+            icon="check-circle-outline"
+            tone="green"
+            title={t('imports.noRejectedRows')}
+          />
+        }
+      />
+    </ScreenFrame>
   )
 }
 

@@ -15,7 +15,10 @@ export function LiveEmptyState({ summary, isToday, onSelectDate }) {
   const hasUncountedRecords = sources.some(({ totals }) => totals.goodsValue.value !== null)
   const advice = t(canManageZone ? 'live.empty.stewardMessage' : 'live.empty.memberMessage')
   const [action, secondaryAction] = [
-    canManageZone && { label: t('live.empty.openImport'), onPress: () => router.push('/imports') },
+    canManageZone && {
+      label: t('live.empty.openImport'),
+      onPress: () => router.navigate('/imports'),
+    },
     latestDataDate && {
       label: t('live.empty.showLatestDay', { date: formatDate(latestDataDate) }),
       onPress: () => onSelectDate(latestDataDate),

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { Badge, Dot, Row, Text } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
@@ -21,7 +21,7 @@ export function LiveHeading({ summary, isToday, isStale }) {
 
   return (
     <View>
-      <Row isSpread style={styles.line}>
+      <Row isSpread isWrapping>
         <Text variant="title" role="heading">
           {isToday
             ? t('live.today', { date: formatter.formatShortDate(date) })
@@ -36,7 +36,7 @@ export function LiveHeading({ summary, isToday, isStale }) {
         </Row>
       </Row>
       {hasRecords && (
-        <Row isSpread style={styles.line}>
+        <Row isSpread isWrapping>
           <Text variant="caption">{describeComparison(summary, isToday, t)}</Text>
           {newestRecordAt && (
             <Text variant="caption" isTabular>
@@ -48,7 +48,3 @@ export function LiveHeading({ summary, isToday, isStale }) {
     </View>
   )
 }
-
-const styles = StyleSheet.create({
-  line: { flexWrap: 'wrap', rowGap: 0 },
-})

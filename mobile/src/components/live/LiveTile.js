@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { Badge, ChangeBadge, ProgressBar, Row, StatTile, Text } from '@/components/common'
+import { Badge, BadgeRow, ChangeBadge, ProgressBar, Row, StatTile, Text } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
-import { colors, seriesColors, spacing } from '@/theme'
+import { colors, seriesColors } from '@/theme'
 import { DIRECTIONS } from '@/utils/dimensions'
 
 const MUTED_DIRECTION_COLORS = { import: seriesColors.comparison, export: colors.border }
@@ -32,10 +32,10 @@ export function LiveTile({ tile, isStale, isSelected, onPress }) {
       accessibilityHint={t('live.tileHint')}
       onPress={onPress}
     >
-      <Row gap={spacing.xs} style={styles.badges}>
+      <BadgeRow>
         <ChangeBadge percent={tile.changePercent} isMuted={isStale} />
         {isStale && <Badge tone="amber" label={t('terms.stale')} />}
-      </Row>
+      </BadgeRow>
       <DirectionSplitBar importSharePercent={tile.importSharePercent} isMuted={isStale} />
       <View>
         {DIRECTIONS.map((direction) => (
@@ -52,6 +52,5 @@ export function LiveTile({ tile, isStale, isSelected, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  badges: { flexWrap: 'wrap' },
   splitBar: { height: 4 },
 })

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
+import { DirectionValues } from '@/components/charts/DirectionValues'
 import { Badge, Card, IconDisc, Row, Stack, Text } from '@/components/common'
-import { DirectionValues } from '@/components/directions/DirectionValues'
 import { useFormatter } from '@/hooks/useFormatter'
 import { spacing } from '@/theme'
 import { SOURCE_ICONS } from '@/utils/dimensions'
@@ -27,7 +27,7 @@ function SourceRow({ subtotal, metric }) {
         {hasRecords && (
           <DirectionValues values={totals[metric]} formatValue={formatCompactNumber} />
         )}
-        <Row isSpread style={styles.status}>
+        <Row isSpread isWrapping>
           <Text variant="caption">
             {newestRecordAt
               ? t('live.newestRecord', { time: formatTime(newestRecordAt) })
@@ -56,5 +56,4 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   row: { flexGrow: 1, padding: spacing.md },
   content: { flex: 1 },
-  status: { flexWrap: 'wrap', rowGap: 2 },
 })

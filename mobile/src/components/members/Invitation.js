@@ -1,10 +1,9 @@
 import { Controller, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { getErrorMessage } from '@/api/errors'
 import { inviteMember } from '@/api/members'
 import { EmailField } from '@/components/auth/EmailField'
-import { Button, Card, Notice, Sheet, useToast } from '@/components/common'
+import { Button, Card, ErrorNotice, Sheet, useToast } from '@/components/common'
 import { useZoneMutation } from '@/hooks/useZoneMutation'
 
 import { RoleField } from './RoleField'
@@ -46,7 +45,7 @@ function InvitationActions({ sending, submitForm }) {
   const { t } = useTranslation()
   return (
     <>
-      {sending.error && <Notice tone="red">{getErrorMessage(sending.error, t)}</Notice>}
+      <ErrorNotice error={sending.error} />
       <Button
         icon="send-outline"
         label={t('members.sendInvitation')}

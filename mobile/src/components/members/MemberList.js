@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 
 import { listMembers } from '@/api/members'
-import { Avatar, Badge, CardHeader, CardList, ListRow, QueryState, Row } from '@/components/common'
+import { Avatar, Badge, BadgeRow, CardHeader, ListRow, QueryList } from '@/components/common'
 import { useProfile } from '@/hooks/useProfile'
 import { useZoneInfiniteQuery } from '@/hooks/useZoneInfiniteQuery'
-import { spacing } from '@/theme'
 
 const STATUS_APPEARANCES = {
   active: { tone: 'green' },
@@ -24,14 +22,14 @@ function MemberRow({ member, onPress }) {
       leading={<Avatar name={member.email} size={36} />}
       title={member.email}
       subtitle={
-        <Row gap={spacing.xs} style={styles.badges}>
+        <BadgeRow>
           <Badge
             label={t(`roles.${member.role}`)}
             tone={member.status === 'removed' ? 'grey' : 'blue'}
           />
           <Badge label={t(`members.statuses.${member.status}`)} tone={tone} />
           {isSelf && <Badge label={t('members.you')} />}
-        </Row>
+        </BadgeRow>
       }
       onPress={onPress}
     />
@@ -42,17 +40,10 @@ export function MemberList({ onSelect }) {
   const { t } = useTranslation()
   const query = useZoneInfiniteQuery('members', listMembers)
   return (
-    <CardList
+    <QueryList
       query={query}
-      data={query.data?.items ?? []}
-      onRefresh={query.refetch}
-      header={!query.isSuccess && <QueryState query={query} skeleton="list" />}
       cardHeader={<CardHeader title={t('members.listTitle')} caption={t('members.listCaption')} />}
       renderItem={({ item }) => <MemberRow member={item} onPress={() => onSelect(item)} />}
     />
   )
 }
-
-const styles = StyleSheet.create({
-  badges: { flexWrap: 'wrap', marginTop: 2 },
-})

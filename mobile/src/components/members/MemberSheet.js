@@ -2,8 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { getErrorMessage } from '@/api/errors'
-import { Button, Notice, Row, Sheet, Text } from '@/components/common'
+import { Button, ErrorNotice, Notice, Row, Sheet, Text } from '@/components/common'
 import { tones } from '@/theme'
 
 import { RoleField } from './RoleField'
@@ -25,7 +24,7 @@ export function MemberSheet({ member, onClose }) {
 
   const footer = (
     <>
-      {mutation.error && <Notice tone="red">{getErrorMessage(mutation.error, t)}</Notice>}
+      <ErrorNotice error={mutation.error} />
       <Row>
         <Button
           variant="secondary"

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
-import { cardStyle } from '@/components/common/Card'
+import { cardStyle } from '@/components/common'
 import { useIsTablet } from '@/hooks/useIsTablet'
 import { colors, spacing } from '@/theme'
 

@@ -2,8 +2,7 @@ import { Controller } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { Card, Field, FormTextField, SegmentedControl } from '@/components/common'
-import { DateField } from '@/components/dates/DateField'
+import { Card, DateField, Field, FormTextField, SegmentedControl } from '@/components/common'
 
 import { buildFieldRules, buildLevelOptions, MAX_ISSUE_DATE, MIN_ISSUE_DATE } from './policyFields'
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { CardHeader, CardList, EmptyState, QueryState } from '@/components/common'
+import { CardHeader, EmptyState, QueryList } from '@/components/common'
 import { usePermissions } from '@/hooks/usePermissions'
 
 import { PolicyRow } from './PolicyRow'
@@ -46,22 +46,11 @@ function ResultHeader({ query }) {
 export function PolicyList({ search, selectedId, onSelect }) {
   const { query } = search
   return (
-    <CardList
+    <QueryList
       query={query}
-      data={query.data?.items ?? []}
-      onRefresh={query.refetch}
       keyboardDismissMode="on-drag"
-      header={
-        <>
-          <PolicySearchBar search={search} />
-          <QueryState
-            query={query}
-            skeleton="list"
-            isEmpty={(page) => page.items.length === 0}
-            empty={<NoPolicies search={search} />}
-          />
-        </>
-      }
+      header={<PolicySearchBar search={search} />}
+      empty={<NoPolicies search={search} />}
       cardHeader={<ResultHeader query={query} />}
       renderItem={({ item }) => (
         <PolicyRow

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { Badge, Row, Text } from '@/components/common'
+import { Badge, BadgeRow, Row, Text } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
-import { spacing } from '@/theme'
 
 const NO_BREAK_SPACE = '\u00a0'
 const LEVEL_TONES = { national: 'blue', local: 'green' }
@@ -13,7 +12,7 @@ export function PolicyMetadata({ policy }) {
   const { formatDate } = useFormatter()
   const issueDate = policy.issuedOn && formatDate(policy.issuedOn).replaceAll(' ', NO_BREAK_SPACE)
   return (
-    <Row style={styles.wrappingRow}>
+    <Row>
       <Badge label={t(`policies.levels.${policy.level}`)} tone={LEVEL_TONES[policy.level]} />
       <Text variant="caption" style={styles.details}>
         {[policy.issuer, issueDate].filter(Boolean).join(' · ')}
@@ -25,15 +24,14 @@ export function PolicyMetadata({ policy }) {
 export function KeywordBadges({ keywords, tone }) {
   if (keywords.length === 0) return null
   return (
-    <Row gap={spacing.xs} style={styles.wrappingRow}>
+    <BadgeRow>
       {keywords.map((keyword) => (
         <Badge key={keyword} label={keyword} icon="tag-outline" tone={tone} />
       ))}
-    </Row>
+    </BadgeRow>
   )
 }
 
 const styles = StyleSheet.create({
-  wrappingRow: { flexWrap: 'wrap' },
   details: { flex: 1 },
 })

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { getErrorMessage } from '@/api/errors'
-import { Button, Notice, Sheet } from '@/components/common'
+import { Button, ErrorNotice, Notice, Sheet } from '@/components/common'
 
 import { PolicyDocument } from './PolicyDocument'
 
@@ -67,5 +67,5 @@ export function SaveErrorNotice({ storedPolicy, saving, onSave }) {
       </Notice>
     )
   }
-  return <Notice tone="red">{getErrorMessage(error, t)}</Notice>
+  return <ErrorNotice error={error} />
 }

@@ -28,7 +28,7 @@ export function GenerationError({ error }) {
         canManageZone && {
           label: t('navigation.imports'),
           variant: 'secondary',
-          onPress: () => router.push('/imports'),
+          onPress: () => router.navigate('/imports'),
         }
       }
     />

@@ -1,13 +1,18 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 
 import { listReportPeriods } from '@/api/reports'
-import { Button, Card, FilterPill, QueryState, Row, SegmentedControl } from '@/components/common'
+import {
+  Button,
+  Card,
+  FilterBar,
+  FilterPill,
+  QueryState,
+  SegmentedControl,
+} from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useZoneQuery } from '@/hooks/useZoneQuery'
 import { LANGUAGE_NAMES } from '@/locales'
-import { spacing } from '@/theme'
 import { buildTermOptions, PERIOD_TYPES } from '@/utils/dimensions'
 
 const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value, label }))
@@ -32,7 +37,7 @@ function ReportFormCard({ periods, generation }) {
         value={periodType}
         onChange={(value) => updateChoices({ periodType: value })}
       />
-      <Row gap={6} style={styles.pills}>
+      <FilterBar isWrapping>
         <FilterPill
           label={t('terms.filter.period')}
           options={periodKeys.map((key) => ({ value: key, label: formatPeriod(key) }))}
@@ -45,7 +50,7 @@ function ReportFormCard({ periods, generation }) {
           value={language}
           onChange={(value) => updateChoices({ language: value })}
         />
-      </Row>
+      </FilterBar>
       <Button
         icon="file-chart-outline"
         label={t('reports.generate')}
@@ -66,7 +71,3 @@ export function ReportForm({ generation }) {
     </QueryState>
   )
 }
-
-const styles = StyleSheet.create({
-  pills: { flexWrap: 'wrap', marginVertical: -spacing.xs },
-})

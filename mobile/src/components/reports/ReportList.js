@@ -1,20 +1,17 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 
 import {
   Badge,
+  BadgeRow,
   CardHeader,
-  CardList,
   EmptyState,
   ListRow,
-  QueryState,
-  Row,
+  QueryList,
   Text,
 } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
 import { usePermissions } from '@/hooks/usePermissions'
 import { LANGUAGE_NAMES } from '@/locales'
-import { spacing } from '@/theme'
 
 const PERIOD_ICONS = {
   month: 'calendar-month-outline',
@@ -32,11 +29,11 @@ function ReportBadges({ report }) {
 
   if (badges.length === 0) return null
   return (
-    <Row gap={spacing.xs} style={styles.badges}>
+    <BadgeRow>
       {badges.map((badge) => (
         <Badge key={badge.label} {...badge} />
       ))}
-    </Row>
+    </BadgeRow>
   )
 }
 
@@ -80,10 +77,8 @@ export function ReportList({ query, header, selectedId, onSelect }) {
   )
 
   return (
-    <CardList
+    <QueryList
       query={query}
-      data={query.data?.items ?? []}
-      keyExtractor={(report) => report.id}
       renderItem={({ item }) => (
         <ReportRow
           report={item}
@@ -98,12 +93,7 @@ export function ReportList({ query, header, selectedId, onSelect }) {
           caption={t('reports.count', { count: query.data?.totalCount ?? 0 })}
         />
       }
-      empty={<QueryState query={query} skeleton="list" isEmpty={() => true} empty={emptyState} />}
-      onRefresh={query.refetch}
+      empty={emptyState}
     />
   )
 }
-
-const styles = StyleSheet.create({
-  badges: { flexWrap: 'wrap', marginTop: 2 },
-})

@@ -4,8 +4,13 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { getReport, listReports } from '@/api/reports'
-import { Columns, EmptyState, ScreenFrame, ScrollPane } from '@/components/common'
-import { readableWidthStyle } from '@/components/common/useScrollProps'
+import {
+  Columns,
+  EmptyState,
+  readableWidthStyle,
+  ScreenFrame,
+  ScrollPane,
+} from '@/components/common'
 import { useIsTablet } from '@/hooks/useIsTablet'
 import { usePermissions } from '@/hooks/usePermissions'
 import { useZoneInfiniteQuery } from '@/hooks/useZoneInfiniteQuery'
@@ -20,7 +25,7 @@ import { ReportPane } from './ReportPane'
 import { useReportGeneration } from './useReportGeneration'
 
 function openReport(report) {
-  router.push(`/reports/${report.id}`)
+  router.navigate(`/reports/${report.id}`)
 }
 
 function PhoneLayout({ listQuery, canCreateReports }) {

@@ -1,5 +1,5 @@
-import { buildAgeBandSlices } from '@/components/ageBands/ageBandSlices'
-import { buildDirectionSeries } from '@/components/directions/directionSeries'
+import { buildAgeBandSlices } from '@/components/charts/ageBandSlices'
+import { buildDirectionSeries } from '@/components/charts/directionSeries'
 import { buildForecastChart } from '@/components/forecast/forecastChart'
 import { DIRECTIONS } from '@/utils/dimensions'
 

@@ -1,20 +1,16 @@
-import { lightFormat } from 'date-fns/lightFormat'
 import { parseISO } from 'date-fns/parseISO'
 import { useCallback, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, StyleSheet, View } from 'react-native'
 
-import { ButtonField } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useServices } from '@/hooks/useServices'
+import { formatIsoDate } from '@/utils/dateFormat'
+
+import { ButtonField } from './SelectField'
 
 // The picker is a dialog on Android, and a set of wheels below the field on iOS.
 const IS_DIALOG = Platform.OS === 'android'
-
-/** Uses the local calendar date. `toISOString` would give the previous day east of UTC. */
-function formatIsoDate(date) {
-  return lightFormat(date, 'yyyy-MM-dd')
-}
 
 /** A calendar date input. `value`, the limits and the argument of `onChange` are `YYYY-MM-DD`. */
 export function DateField({ value, minimumDate, maximumDate, onChange, ...fieldProps }) {
@@ -23,9 +19,11 @@ export function DateField({ value, minimumDate, maximumDate, onChange, ...fieldP
   const formatter = useFormatter()
   const [isOpen, setIsOpen] = useState(false)
 
+  const pickerDate = value || formatIsoDate(new Date())
+
   function togglePicker() {
     // The wheels report only changes, so an empty field takes the date that they open on.
-    if (!value) onChange(formatIsoDate(new Date()))
+    if (!value && !IS_DIALOG) onChange(pickerDate)
     setIsOpen(!isOpen)
   }
 
@@ -48,20 +46,20 @@ export function DateField({ value, minimumDate, maximumDate, onChange, ...fieldP
         text={value ? formatter.formatDate(value) : undefined}
         onPress={togglePicker}
       />
-      {isOpen && value ? (
+      {isOpen && (
         <DateTimePicker
           mode="date"
           display={IS_DIALOG ? 'default' : 'spinner'}
           locale={i18n.language}
           themeVariant="light"
-          value={parseISO(value)}
+          value={parseISO(pickerDate)}
           minimumDate={minimumDate && parseISO(minimumDate)}
           maximumDate={maximumDate && parseISO(maximumDate)}
           onValueChange={handleValueChange}
           onDismiss={closePicker}
           style={styles.picker}
         />
-      ) : null}
+      )}
     </View>
   )
 }

@@ -9,7 +9,7 @@ import { DIRECTIONS } from '@/utils/dimensions'
 export function DirectionValues({ values, formatValue }) {
   const { t } = useTranslation()
   return (
-    <Row gap={spacing.md} style={styles.line}>
+    <Row isWrapping gap={spacing.md} style={styles.line}>
       {DIRECTIONS.map((direction) => (
         <Row key={direction} gap={spacing.xs}>
           <Dot color={seriesColors[direction]} size={6} />
@@ -23,5 +23,5 @@ export function DirectionValues({ values, formatValue }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexShrink: 1, flexWrap: 'wrap', rowGap: 0 },
+  line: { flexShrink: 1 },
 })
