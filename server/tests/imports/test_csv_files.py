@@ -51,13 +51,13 @@ def test_corrected_export_keeps_the_unit_and_decimal_mark(client, language):
 def test_corrected_export_keeps_a_decimal_mark_that_only_valid_rows_showed(
     client, separator, valid_value, expected
 ):
-    content = f"日期|品类|单量|货值\n2026-03-01|奶粉|1|{valid_value}\n2026-03-32|奶粉|1|1,250\n"
+    content = f"日期|品类|单量|货值|重量\n2026-03-01|A|1|1|{valid_value}\n2026-03-32|A|1|1|1,250\n"
     batch = import_file(client, content.replace("|", separator), "categorySales")
     corrected_content = export_rejected_rows(client, batch).replace("03-32", "03-31")
 
     import_file(client, corrected_content, "categorySales")
 
-    assert get_history_total(client) == expected
+    assert get_history_total(client, metric="freightKg") == expected
 
 
 def test_export_names_line_column_and_cause_in_the_chosen_language(client):

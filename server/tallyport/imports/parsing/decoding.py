@@ -1,5 +1,6 @@
 """Turns a file's bytes into text."""
 
+import math
 from encodings.aliases import aliases
 from enum import StrEnum
 
@@ -33,7 +34,8 @@ CODECS = list(ENCODING_BY_CODEC)
 
 
 def detect_encoding(content: bytes) -> Encoding:
-    matches = from_bytes(content, cp_isolation=CODECS)
+    # The default threshold rejects valid text that has full-width letters or digits.
+    matches = from_bytes(content, cp_isolation=CODECS, threshold=math.inf)
     if not matches:
         raise BinaryFileError(f"The file is not text in any of the encodings {CODECS}")
     return ENCODING_BY_CODEC[min(matches, key=_rank_match).encoding]

@@ -1,11 +1,13 @@
 """Parses numbers exactly, and rejects those that have two readings."""
 
 import re
-from collections.abc import Collection
+from collections.abc import Mapping
 from dataclasses import dataclass
 from decimal import Decimal
+from itertools import chain
 
 from tallyport.analytics.arithmetic import DECIMAL_CONTEXT
+from tallyport.imports.parsing.columns import NUMBER_COLUMNS, Column
 from tallyport.imports.parsing.rejections import Cause, InvalidCellError
 from tallyport.imports.parsing.text import normalize_cell
 from tallyport.imports.parsing.units import CURRENCY_WORDS, join_alternatives, list_currency_words
@@ -54,25 +56,38 @@ class NumberFormat:
 POINT_FORMAT = NumberFormat((POINT,), POINT, POINT)
 
 
-def detect_number_format(cells: Collection[str], separator: str) -> NumberFormat:
+def detect_number_format(cells: Mapping[Column, list[str]], separator: str) -> NumberFormat:
     """Infer the decimal mark from the separator and the numbers that have only one reading."""
+    numbers = {column: _list_marked_numbers(cells.get(column, [])) for column in NUMBER_COLUMNS}
     observed_marks = [
         mark
         for mark in NUMBER_PATTERNS
-        if any(_requires_mark(cell, mark) for cell in cells if mark in cell)
+        if any(_requires_mark(text, mark) for text in chain(*numbers.values()) if mark in text)
     ]
     if separator == COMMA:
         return NumberFormat((POINT,), POINT, None if COMMA in observed_marks else POINT)
-    marks = observed_marks or _list_default_marks(cells, separator)
-    only_mark = marks[0] if len(marks) == 1 else None
-    return NumberFormat((POINT, COMMA), only_mark, only_mark)
+    if observed_marks:
+        mark = observed_marks[0] if len(observed_marks) == 1 else None
+    else:
+        mark = _get_default_mark(numbers, separator)
+    return NumberFormat((POINT, COMMA), mark, mark)
 
 
-def _list_default_marks(cells: Collection[str], separator: str) -> list[str]:
-    """Semicolons imply decimal commas, unless a number such as 1.234 suggests decimal points."""
+def _list_marked_numbers(cells: list[str]) -> list[str]:
+    texts = (cell if cell.isascii() else normalize_cell(cell) for cell in cells)
+    return [text for text in texts if POINT in text or COMMA in text]
+
+
+def _get_default_mark(numbers: Mapping[Column, list[str]], separator: str) -> str | None:
+    """Semicolons imply decimal commas, but only weights and series have three decimals."""
     if separator != SEMICOLON:
-        return [POINT]
-    return [POINT, COMMA] if any(POINT in cell for cell in cells) else [COMMA]
+        return POINT
+    fits_decimal_commas = all(
+        COMMA in text and column in (Column.FREIGHT_KG, Column.VALUE)
+        for column, texts in numbers.items()
+        for text in texts
+    )
+    return COMMA if fits_decimal_commas else None
 
 
 @dataclass(frozen=True)

@@ -1,9 +1,7 @@
 """Finds the separator and the header of a file, and extracts its table."""
 
-from itertools import chain
-
 from tallyport.imports.errors import EmptyFileError, MissingColumnsError
-from tallyport.imports.parsing.columns import NUMBER_COLUMNS, TABLE_SCHEMAS, TableSchema
+from tallyport.imports.parsing.columns import TABLE_SCHEMAS, TableSchema
 from tallyport.imports.parsing.grid import read_grid, read_head_rows, split_separator_line
 from tallyport.imports.parsing.headers import list_missing_columns
 from tallyport.imports.parsing.numbers import detect_number_format
@@ -54,8 +52,7 @@ def _read_wide_table(text: str, head_rows: HeadRowsBySeparator) -> Table | None:
 
 
 def _set_number_format(table: Table, separator: str) -> Table:
-    cells = list(chain(*(table.cells.get(column, ()) for column in NUMBER_COLUMNS)))
-    table.notation.number_format = detect_number_format(cells, separator)
+    table.notation.number_format = detect_number_format(table.cells, separator)
     return table
 
 

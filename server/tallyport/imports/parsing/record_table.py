@@ -49,13 +49,16 @@ def extract_record_table(grid: Grid, header_index: int, schema: TableSchema) -> 
     cells = {column: rows[header.position].tolist() for column, header in headers.items()}
     label_columns = [cells[column] for column in LABEL_COLUMNS if column in cells]
     number_positions = [headers[column].position for column in NUMBER_COLUMNS if column in headers]
-    shifted_rows = find_rows_with_extra_cells(rows, header_row)
-    shifted_rows |= find_rows_with_split_numbers(grid, rows, header_index, max(number_positions))
+    total_rows = find_total_rows(rows[0].tolist(), *label_columns)
+    surplus_counts = grid.cell_counts[rows.index] - grid.cell_counts.iloc[header_index]
+    shifted_rows = find_rows_with_extra_cells(rows, header_row) | find_rows_with_split_numbers(
+        rows, surplus_counts, total_rows, max(number_positions)
+    )
     table = Table(
         lines=rows.index.tolist(),
         cells=cells,
         notation=Notation(units=units),
-        row_causes=shifted_rows | find_total_rows(rows[0].tolist(), *label_columns),
+        row_causes=shifted_rows | total_rows,
     )
     _clear_shifted_cells(table, headers, shifted_rows)
     return table

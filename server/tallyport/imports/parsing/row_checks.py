@@ -1,11 +1,11 @@
 """Finds the rows that are rejected as a whole, whatever their cells contain."""
 
 import re
+from collections.abc import Iterable
 
 import pandas as pd
 
 from tallyport.imports.parsing.aliases import TOTAL_LABEL_PATTERN
-from tallyport.imports.parsing.grid import Grid
 from tallyport.imports.parsing.rejections import Cause
 
 NUMBER_TAIL_PATTERN = re.compile(r"\d+(\.\d+)?")
@@ -18,15 +18,18 @@ def find_rows_with_extra_cells(rows: pd.DataFrame, header_row: list[str]) -> dic
 
 
 def find_rows_with_split_numbers(
-    grid: Grid, rows: pd.DataFrame, header_index: int, last_number_position: int
+    rows: pd.DataFrame,
+    surplus_counts: "pd.Series[int]",
+    total_indexes: Iterable[int],
+    last_number_position: int,
 ) -> dict[int, Cause]:
     """Return, by index, the rows in which an unquoted 1,234.5 shifted a blank last cell.
 
-    A row with a trailing separator is also longer than the header. These are longer than another
-    row too, and have a number in the cell after the last column of numbers.
+    `surplus_counts` are the numbers of cells beyond the header. Unlike a trailing separator, a
+    split makes a row longer than another record, and puts a number after the last number column.
     """
-    cell_counts = grid.cell_counts[rows.index]
-    is_longer = cell_counts > max(grid.cell_counts.iloc[header_index], cell_counts.min())
+    record_counts = surplus_counts.drop(rows.index[list(total_indexes)])
+    is_longer = surplus_counts > record_counts[record_counts >= 0].min()
     if not is_longer.any():
         return {}
     has_number = rows[last_number_position + 1].str.fullmatch(NUMBER_TAIL_PATTERN)

@@ -57,6 +57,7 @@ FILE_FORMS = {
     "tabs inside cells": lambda text: text.replace(",", "\t,"),
     "upper-case header": lambda text: map_header(text, str.upper),
     "full-width characters": widen_characters,
+    "full-width characters in GBK": lambda text: widen_characters(text).encode("gbk"),
 }
 
 

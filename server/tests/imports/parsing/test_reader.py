@@ -68,6 +68,12 @@ def test_trailing_separator_is_not_a_split_number(rows):
     assert list_rejections(parse_file(build_trade_csv(*rows))) == []
 
 
+def test_total_row_without_the_trailing_separator_rejects_only_itself():
+    content = build_trade_csv({"category": "1901", "buyerAgeBand": ","}, {"category": "Total"})
+
+    assert list_rejections(parse_file(content)) == [(3, None, "total_row")]
+
+
 def test_truncated_last_row_is_rejected():
     parsed = parse_file(SALES_HEADER + SALES_ROW + "2026-03-02 09:0", "categorySales")
 
