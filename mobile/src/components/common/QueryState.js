@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { getErrorMessage } from '@/api/errors'
@@ -8,6 +9,32 @@ import { Notice } from './Notice'
 import { Skeleton } from './Skeleton'
 
 const FORBIDDEN_STATUS = 403
+const SLOW_REFETCH_MS = 2000
+
+function SlowRefetchNotice() {
+  const { t } = useTranslation()
+  const [isVisible, setIsVisible] = useState(false)
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), SLOW_REFETCH_MS)
+    return () => clearTimeout(timer)
+  }, [])
+
+  return isVisible && <Notice icon="update">{t('ui.refreshPending')}</Notice>
+}
+
+/** Marks cached data whose refetch has failed or is slow, so that it is not taken as current. */
+function RefetchNotice({ query, isPolling, retryAction }) {
+  const { t } = useTranslation()
+  if (query.isRefetchError && (!isPolling || query.error.status === FORBIDDEN_STATUS)) {
+    return (
+      <Notice tone="amber" title={t('ui.refreshFailed')} action={retryAction}>
+        {getErrorMessage(query.error, t)}
+      </Notice>
+    )
+  }
+  return query.isRefetching && !isPolling && <SlowRefetchNotice />
+}
 
 /**
  * Renders `children(data)`, or else the query's loading, empty, error or offline state. Cached data
@@ -53,15 +80,9 @@ export function QueryState({
     )
   }
 
-  const hasRefetchNotice =
-    isOnline && query.isRefetchError && (!isPolling || error.status === FORBIDDEN_STATUS)
   return (
     <>
-      {hasRefetchNotice && (
-        <Notice tone="amber" title={t('ui.refreshFailed')} action={retryAction}>
-          {getErrorMessage(error, t)}
-        </Notice>
-      )}
+      {isOnline && <RefetchNotice query={query} isPolling={isPolling} retryAction={retryAction} />}
       {isEmpty?.(data) ? empty : children?.(data)}
     </>
   )
