@@ -57,7 +57,7 @@ export function CreateKeySheet({ onClose }) {
   const { t } = useTranslation()
   const { control, handleSubmit } = useForm({ defaultValues: { name: '', source: SOURCES[0] } })
   const { field: sourceField } = useController({ control, name: 'source' })
-  const creation = useZoneMutation(createIngestKey)
+  const creation = useZoneMutation(createIngestKey, { hasInlineError: true })
 
   if (creation.data) return <CreatedKeySheet ingestKey={creation.data} onClose={onClose} />
 

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next'
 
-import { getErrorMessage } from '@/api/errors'
 import { revokeIngestKey } from '@/api/ingestKeys'
 import { Button, ListRow, Text, useConfirm, useToast } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
@@ -16,7 +15,6 @@ export function IngestKeyRow({ ingestKey }) {
   const { id, name, source, keyPrefix, lastUsedAt } = ingestKey
   const revocation = useZoneMutation(revokeIngestKey, {
     onSuccess: () => showToast(t('connectedSystems.revoked', { name })),
-    onError: (error) => showToast(getErrorMessage(error, t)),
   })
 
   async function revokeKey() {

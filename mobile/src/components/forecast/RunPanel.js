@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
-import { getErrorMessage } from '@/api/errors'
 import { createForecastRun } from '@/api/forecast'
-import { Button, useToast } from '@/components/common'
+import { Button } from '@/components/common'
 import { usePermissions } from '@/hooks/usePermissions'
 import { useZoneMutation } from '@/hooks/useZoneMutation'
 
@@ -12,10 +11,7 @@ import { isRunActive } from './useForecast'
 
 function RunButton({ forecast }) {
   const { t } = useTranslation()
-  const showToast = useToast()
-  const mutation = useZoneMutation(createForecastRun, {
-    onError: (error) => showToast(getErrorMessage(error, t)),
-  })
+  const mutation = useZoneMutation(createForecastRun)
   const { eligibility, latestRun, metric } = forecast
   const isActive = isRunActive(latestRun)
 

@@ -17,6 +17,7 @@ export function BatchSheet({ batch, onClose }) {
   const showToast = useToast()
   const { fileName } = batch
   const deletion = useZoneMutation(deleteImportBatch, {
+    hasInlineError: true,
     onSuccess: () => showToast(t('imports.deleted', { fileName })),
   })
 

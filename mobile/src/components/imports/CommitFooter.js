@@ -12,6 +12,7 @@ export function CommitFooter({ preview, onRepeatUpload }) {
   const { t } = useTranslation()
   const showToast = useToast()
   const commit = useZoneMutation(commitImportBatch, {
+    hasInlineError: true,
     onSuccess: (batch) =>
       showToast(t('imports.committed', { count: batch.rowsOk, context: batch.type })),
   })

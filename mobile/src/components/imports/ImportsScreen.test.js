@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
+import { i18n } from '@/locales'
 import { createStandInApi } from '@dev/stand-in'
 import { chooseFilterOption, pressButton, pressDialogButton } from '@dev/testing/controls'
 import { chooseCsvFile } from '@dev/testing/importActions'
@@ -95,6 +96,17 @@ describe('with the stand-in', () => {
     await pressButton('Commit 1 row')
 
     expect(await screen.findByText('1 row imported')).toBeOnTheScreen()
+  })
+
+  test('a commit that fails after its screen was closed is reported', async () => {
+    const app = await previewFile()
+    app.api.delay(COMMIT_ROUTE, Infinity)
+    await pressButton('Commit 1 row')
+
+    await app.goBack()
+    await app.advanceTime(300_000)
+
+    expect(await screen.findByText(i18n.t('errors.timeout'))).toBeOnTheScreen()
   })
 
   test('an expired preview is uploaded again without picking the file', async () => {

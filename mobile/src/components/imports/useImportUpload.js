@@ -1,15 +1,16 @@
+import { useMutation } from '@tanstack/react-query'
 import { useCallback, useEffect, useState } from 'react'
 
 import { previewImport } from '@/api/imports'
-import { useZoneMutation } from '@/hooks/useZoneMutation'
+import { useCurrentZone } from '@/hooks/useCurrentZone'
 
 /** Uploads the draft for validation on mount. `uploadFile(encoding)` repeats the upload. */
 export function useImportUpload(draft) {
   const [uploadedFraction, setUploadedFraction] = useState(0)
-  const resetProgress = () => setUploadedFraction(0)
-  const { mutate, data, error, variables } = useZoneMutation(previewImport, {
-    onSuccess: resetProgress,
-    onError: resetProgress,
+  const zoneId = useCurrentZone().id
+  const { mutate, data, error, variables } = useMutation({
+    mutationFn: (upload) => previewImport({ zoneId, ...upload }),
+    onSettled: () => setUploadedFraction(0),
   })
 
   const uploadFile = useCallback(

@@ -15,6 +15,7 @@ function useInvitationForm({ email, role }, onSent) {
   const showToast = useToast()
   const { control, handleSubmit, reset } = useForm({ defaultValues: { email, role } })
   const sending = useZoneMutation(inviteMember, {
+    hasInlineError: true,
     onSuccess(member) {
       showToast(t('members.invitationSent', { email: member.email }))
       reset()

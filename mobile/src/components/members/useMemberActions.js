@@ -14,8 +14,9 @@ export function useMemberActions(member, onDone) {
   const showToast = useToast()
   const zone = useCurrentZone()
   const isSelf = member.userId === useProfile().id
-  const mutation = useZoneMutation(({ request, ...variables }) =>
-    request({ memberId: member.id, ...variables }),
+  const mutation = useZoneMutation(
+    ({ request, ...variables }) => request({ memberId: member.id, ...variables }),
+    { hasInlineError: true },
   )
 
   function sendRequest(request, variables, successKey) {

@@ -2,7 +2,6 @@ import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { getErrorMessage } from '@/api/errors'
 import { deletePolicy } from '@/api/policies'
 import { Button, Row, useConfirm, useToast } from '@/components/common'
 import { useZoneMutation } from '@/hooks/useZoneMutation'
@@ -14,7 +13,6 @@ export function PolicyActions({ policy, onDeleted }) {
   const showToast = useToast()
   const deletion = useZoneMutation(deletePolicy, {
     onSuccess: () => showToast(t('policies.deleted')),
-    onError: (error) => showToast(getErrorMessage(error, t)),
   })
 
   async function confirmDeletion() {

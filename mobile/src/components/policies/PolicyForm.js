@@ -27,7 +27,10 @@ function usePolicyForm(storedPolicy) {
   })
   const { isDirty } = formState
   const allowLeaving = useUnsavedChangesGuard(isDirty)
-  const saving = useZoneMutation(savePolicy, { onSuccess: () => showToast(t('policies.saved')) })
+  const saving = useZoneMutation(savePolicy, {
+    hasInlineError: true,
+    onSuccess: () => showToast(t('policies.saved')),
+  })
 
   // The form follows the stored policy until it is edited, and then keeps the version it started from.
   useEffect(() => {

@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { getErrorMessage } from '@/api/errors'
 import { deleteReport } from '@/api/reports'
 import { Button, IconButton, Row, useConfirm, useToast } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
@@ -40,7 +39,6 @@ function DeleteButton({ report, onDeleted }) {
   const showToast = useToast()
   const deletion = useZoneMutation(deleteReport, {
     onSuccess: () => showToast(t('reports.deleted')),
-    onError: (error) => showToast(getErrorMessage(error, t)),
   })
 
   async function confirmDeletion() {

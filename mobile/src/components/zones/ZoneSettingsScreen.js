@@ -23,7 +23,10 @@ export function ZoneSettingsScreen() {
     defaultValues: getFormValues(zone),
   })
   const { defaultValues, isDirty } = formState
-  const mutation = useZoneMutation(updateZone, { onSuccess: handleSaved })
+  const mutation = useZoneMutation(updateZone, {
+    hasInlineError: true,
+    onSuccess: handleSaved,
+  })
   useUnsavedChangesGuard(isDirty)
 
   // Only changed fields are sent, so that another steward's changes to the others are kept.
