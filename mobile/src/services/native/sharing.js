@@ -28,6 +28,8 @@ export async function sharePdf({ html, fileName }) {
     html,
     ...A4_SIZE,
     margins: PAGE_MARGINS,
+    // Android's web view would otherwise scale the text by the device's font size setting.
+    textZoom: 100,
     base64: true,
   })
   const file = createCacheFile(fileName)

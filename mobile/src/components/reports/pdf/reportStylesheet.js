@@ -89,13 +89,18 @@ function escapeCssString(text) {
   return Array.from(text, (character) => `\\${character.codePointAt(0).toString(16)} `).join('')
 }
 
-/** A print engine without page margin boxes, such as that of iOS, omits the footer. */
+/**
+ * Only iOS supports `-webkit-touch-callout`. It takes its margins from the print options, to which
+ * recent versions may add those of `@page`. It has no page margin boxes, and so no footer.
+ */
 export function buildReportStylesheet(footerText) {
   return `
-@page {
-  size: A4;
-  margin: 45pt;
-  @bottom-left { content: '${escapeCssString(footerText)}'; ${FOOTER_STYLE} }
-  @bottom-right { content: counter(page) ' / ' counter(pages); ${FOOTER_STYLE} }
+@supports not (-webkit-touch-callout: none) {
+  @page {
+    size: A4;
+    margin: 45pt;
+    @bottom-left { content: '${escapeCssString(footerText)}'; ${FOOTER_STYLE} }
+    @bottom-right { content: counter(page) ' / ' counter(pages); ${FOOTER_STYLE} }
+  }
 }${CONTENT_RULES}`
 }
