@@ -20,6 +20,8 @@ const SCREEN_OPTIONS = {
     <Header options={options} onBack={back && (() => navigation.goBack())} />
   ),
   contentStyle: { backgroundColor: colors.page },
+  // From iOS 26, a swipe anywhere goes back by default, which would interrupt a drag over a chart.
+  fullScreenGestureEnabled: false,
 }
 
 function renderGuardedScreen({ route, children }) {
