@@ -6,7 +6,7 @@ import { act, configure, render, screen } from '@testing-library/react-native'
 import { AxiosError } from 'axios'
 import { getLinkingURL } from 'expo-linking'
 import { router } from 'expo-router'
-import { AppState, Dimensions, Linking } from 'react-native'
+import { AppState, BackHandler, Dimensions, Linking } from 'react-native'
 
 import { App } from '@/App'
 import { createPickedFile } from '@dev/preview/pickedFile'
@@ -48,6 +48,16 @@ function connectAppState(device) {
   })
 }
 
+/** Returns a function that offers a press of Android's back button to each listener, newest first. */
+function connectBackButton() {
+  const listeners = new Set()
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((eventName, listener) => {
+    listeners.add(listener)
+    return { remove: () => listeners.delete(listener) }
+  })
+  return () => [...listeners].reverse().some((listener) => listener())
+}
+
 async function launchApp(services, path = '/') {
   getLinkingURL.mockReturnValue(`tallyport://${path}`)
   Linking.getInitialURL.mockResolvedValue(`tallyport://${path}`)
@@ -77,6 +87,7 @@ async function renderApp({ adapter, account, elapseTime, path, language = 'en', 
 
   setWindowSize(isTablet ? TABLET_SIZE : PHONE_SIZE)
   connectAppState(device)
+  const emitBackPress = connectBackButton()
   await AsyncStorage.clear()
   await AsyncStorage.multiSet(buildStorageEntries({ profile: account?.profile, language }))
   await launchApp(services, path)
@@ -93,6 +104,7 @@ async function renderApp({ adapter, account, elapseTime, path, language = 'en', 
         .map(({ query, body }) => ({ query, body })),
     openLink: (href) => runAction(() => router.navigate(href)),
     goBack: () => runAction(() => router.back()),
+    pressBackButton: () => runAction(emitBackPress),
     setAppState: (state) => runAction(() => device.events.emit('appState:change', state)),
     turnDevice: (orientation) => runAction(() => device.events.emit('orientation', orientation)),
     setOnline(isOnline) {

@@ -111,6 +111,14 @@ test('Exit returns to Home and releases the orientation and the display', async 
   expect(app.device).toMatchObject({ isLandscapeLocked: false, isKeptAwake: false })
 })
 
+test('the back button returns to Home and releases the orientation and the display', async () => {
+  const app = await openBigScreen()
+  await app.pressBackButton()
+
+  expect(app.getPathname()).toBe('/')
+  expect(app.device).toMatchObject({ isLandscapeLocked: false, isKeptAwake: false })
+})
+
 test('Exit leads to Home when a link opened the screen', async () => {
   const app = await renderWithStandIn({ path: '/big-screen' })
   await pressExit(app)

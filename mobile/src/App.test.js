@@ -5,7 +5,7 @@ import { createStandInApi } from '@dev/stand-in'
 import { SAMPLE_ZONE, SECOND_ZONE } from '@dev/stand-in/routes/zones'
 import { pressButton, pressDialogButton } from '@dev/testing/controls'
 import { renderWithServer, renderWithStandIn } from '@dev/testing/renderApp'
-import { addMember, createSteward } from '@dev/testing/serverAccounts'
+import { addMember, createSteward, signUp } from '@dev/testing/serverAccounts'
 
 const POLL_INTERVAL_MS = 60_000
 const LIVE_GOODS_VALUE = /¥2,400/
@@ -57,6 +57,17 @@ describe('session', () => {
 
     expect(await screen.findByText(/Your access has been removed/)).toBeOnTheScreen()
     expect(app.device.tokens).toBeNull()
+  })
+
+  test('lets a removed member who signs in again create a zone', async () => {
+    const steward = await createSteward()
+    const operator = await addMember(steward, 'operator')
+    await steward.client.delete(`/members/${operator.memberId}`)
+
+    const app = await renderWithServer({ account: await signUp(operator.email) })
+
+    expect(await screen.findByRole('button', { name: 'Currency' })).toBeOnTheScreen()
+    expect(app.getRequests('POST /auth/refresh')).toEqual([])
   })
 
   test('keeps its tokens out of AsyncStorage', async () => {
@@ -173,6 +184,57 @@ describe('offline cache', () => {
 
     expect(await screen.findByText(SECOND_ZONE.name)).toBeOnTheScreen()
     expect(await readStorageText()).not.toContain('2400.00')
+  })
+})
+
+describe('cached data', () => {
+  test.each([
+    ['/history', 'GET /history'],
+    ['/reports', 'GET /reports'],
+    ['/external-series', 'GET /external-series'],
+  ])('of %s is marked when its refetch fails', async (path, route) => {
+    const app = await renderWithStandIn({ path })
+    await app.advanceTime(1000)
+    app.api.fail(route)
+
+    await app.restart({ path })
+
+    expect(await screen.findByText(/^Not updated/)).toBeOnTheScreen()
+  })
+
+  test('is marked for as long as a slow refetch lasts', async () => {
+    const app = await renderWithStandIn({ path: '/analysis' })
+    await app.advanceTime(1000)
+    app.api.delay('GET /analysis', 10_000)
+    await app.restart({ path: '/analysis' })
+
+    await app.advanceTime(5000)
+    expect(screen.getByText(/^Still updating/)).toBeOnTheScreen()
+    await app.advanceTime(6000)
+    expect(screen.queryByText(/^Still updating/)).not.toBeOnTheScreen()
+  })
+})
+
+describe('back button', () => {
+  test('closes a sheet and keeps its screen', async () => {
+    const app = await renderWithStandIn({ path: '/reports' })
+    await pressButton('Period')
+    await screen.findByTestId('option-picker')
+
+    await app.pressBackButton()
+
+    expect(screen.queryByTestId('option-picker')).not.toBeOnTheScreen()
+    expect(app.getPathname()).toBe('/reports')
+  })
+
+  test('asks before it discards unsaved text', async () => {
+    const app = await renderWithStandIn({ path: '/zone-settings' })
+    fireEvent.changeText(await screen.findByLabelText('Zone name'), 'Renamed Zone')
+
+    await app.pressBackButton()
+    await pressDialogButton('Keep editing')
+
+    expect(screen.getByLabelText('Zone name')).toHaveDisplayValue('Renamed Zone')
   })
 })
 

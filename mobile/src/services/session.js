@@ -3,6 +3,7 @@ import { refreshTokens } from '@/api/client'
 import {
   endSession,
   getTokens,
+  selectCurrentZone,
   setTokens,
   startSession,
   updateProfile,
@@ -39,8 +40,9 @@ export function signOut() {
 
 export async function reloadProfile({ signal }) {
   const profile = await getProfile({ signal })
+  const hadZone = selectCurrentZone(useSessionStore.getState()) !== undefined
   updateProfile(profile)
-  // The refresh ends the session if the user has been removed from their last zone.
-  if (profile.zones.length === 0) await refreshTokens()
+  // The refresh ends the session if the user has just been removed from their last zone.
+  if (hadZone && profile.zones.length === 0) await refreshTokens()
   return profile
 }
