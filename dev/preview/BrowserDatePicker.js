@@ -1,11 +1,8 @@
-import { lightFormat } from 'date-fns/lightFormat'
 import { parseISO } from 'date-fns/parseISO'
 
-const INPUT_STYLE = { marginTop: 8, padding: 12, fontSize: 15 }
+import { formatIsoDate } from '@/utils/dateFormat'
 
-function formatInputValue(date) {
-  return date && lightFormat(date, 'yyyy-MM-dd')
-}
+const INPUT_STYLE = { marginTop: 8, padding: 12, fontSize: 15 }
 
 /** Takes the props of `@react-native-community/datetimepicker`. */
 export function BrowserDatePicker({ value, minimumDate, maximumDate, onValueChange }) {
@@ -13,9 +10,9 @@ export function BrowserDatePicker({ value, minimumDate, maximumDate, onValueChan
     <input
       type="date"
       required
-      defaultValue={formatInputValue(value)}
-      min={formatInputValue(minimumDate)}
-      max={formatInputValue(maximumDate) ?? '9999-12-31'}
+      defaultValue={formatIsoDate(value)}
+      min={formatIsoDate(minimumDate)}
+      max={formatIsoDate(maximumDate)}
       onChange={(event) =>
         event.target.validity.valid && onValueChange(event, parseISO(event.target.value))
       }

@@ -7,3 +7,8 @@
 * {
   scrollbar-width: none;
 }
+
+/* A phone draws no focus ring around a text input. */
+input {
+  outline: none;
+}

@@ -3,7 +3,7 @@ export const NETWORK_ERROR_CODE = 'network_error'
 const TIMEOUT_AXIOS_CODES = ['ECONNABORTED', 'ETIMEDOUT']
 
 /** A failed request, in the server's error format. `status` is null without a response. */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor({ code, message, details = {}, status = null }) {
     super(message)
     this.name = 'ApiError'

@@ -1,6 +1,7 @@
-import { useInfiniteQuery } from '@tanstack/react-query'
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query'
 import { useIsFocused } from 'expo-router'
 
+import { useIsOnline } from './useIsOnline'
 import { useZoneQueryKey } from './useZoneQueryKey'
 
 function mergePages({ pages }) {
@@ -10,8 +11,12 @@ function mergePages({ pages }) {
   return { ...pages[0], items: [...itemsById.values()] }
 }
 
-/** As `useZoneQuery`, for a paged list. `data` is the first page with the `items` of all pages. */
-export function useZoneInfiniteQuery(name, request, params = {}, queryOptions = {}) {
+/**
+ * As `useZoneQuery`, for a paged list. `data` is the first page with the `items` of all pages. With
+ * `isSearch`, the previous results stay while those of new `params` load.
+ */
+export function useZoneInfiniteQuery(name, request, params = {}, { isSearch = false } = {}) {
+  const isOnline = useIsOnline()
   const { zoneId, zoneQueryKey } = useZoneQueryKey()
   return useInfiniteQuery({
     queryKey: [...zoneQueryKey, name, params],
@@ -21,6 +26,7 @@ export function useZoneInfiniteQuery(name, request, params = {}, queryOptions = 
     getNextPageParam: (lastPage) => lastPage.nextOffset,
     select: mergePages,
     subscribed: useIsFocused(),
-    ...queryOptions,
+    // While offline, the previous results would stay under a search that never runs.
+    placeholderData: isSearch && isOnline ? keepPreviousData : undefined,
   })
 }

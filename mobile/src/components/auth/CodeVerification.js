@@ -61,7 +61,7 @@ export function CodeVerification({ email, onVerified, cancelLabel, onCancel }) {
           }}
         />
       </Field>
-      <Row isSpread style={styles.actions}>
+      <Row isSpread isWrapping>
         <Button variant="text" label={cancelLabel} onPress={onCancel} />
         <Button
           variant="text"
@@ -80,5 +80,4 @@ const styles = StyleSheet.create({
   digit: { flex: 1, height: 52, borderColor: colors.controlBorder, borderRadius: radii.control },
   focusedDigit: { borderWidth: 2 },
   digitText: { ...typography.title, color: colors.text },
-  actions: { flexWrap: 'wrap' },
 })

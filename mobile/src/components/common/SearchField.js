@@ -46,7 +46,5 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     color: colors.text,
     fontSize: typography.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 })

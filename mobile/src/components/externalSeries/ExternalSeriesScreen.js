@@ -1,11 +1,9 @@
-import { keepPreviousData } from '@tanstack/react-query'
 import { router } from 'expo-router'
 import { useState } from 'react'
 
 import { listExternalSeries } from '@/api/externalSeries'
 import { Columns, ScreenFrame } from '@/components/common'
 import { useDebouncedValue } from '@/hooks/useDebouncedValue'
-import { useIsOnline } from '@/hooks/useIsOnline'
 import { useIsTablet } from '@/hooks/useIsTablet'
 import { useZoneInfiniteQuery } from '@/hooks/useZoneInfiniteQuery'
 
@@ -14,16 +12,14 @@ import { SeriesList } from './SeriesList'
 
 export function ExternalSeriesScreen() {
   const isTablet = useIsTablet()
-  const isOnline = useIsOnline()
   const [searchText, setSearchText] = useState('')
   const [chosenId, setChosenId] = useState(null)
   const search = useDebouncedValue(searchText.trim())
-  // While offline, the previous results would stay under a search that never runs.
   const query = useZoneInfiniteQuery(
     'externalSeries',
     listExternalSeries,
     { search },
-    { placeholderData: isOnline ? keepPreviousData : undefined },
+    { isSearch: true },
   )
   const listProps = { query, searchText, onSearchTextChange: setSearchText }
 

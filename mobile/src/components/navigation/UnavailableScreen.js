@@ -1,14 +1,12 @@
-import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import { EmptyState, Screen } from '@/components/common'
 
+import { closeScreen } from './closeScreen'
+
 function UnavailableScreen(emptyStateProps) {
   const { t } = useTranslation()
-  const action = {
-    label: t('navigation.goBack'),
-    onPress: () => (router.canGoBack() ? router.back() : router.replace('/')),
-  }
+  const action = { label: t('navigation.goBack'), onPress: closeScreen }
   return (
     <Screen>
       <EmptyState {...emptyStateProps} action={action} />

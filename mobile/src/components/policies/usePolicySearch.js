@@ -1,9 +1,7 @@
-import { keepPreviousData } from '@tanstack/react-query'
 import { useState } from 'react'
 
 import { searchPolicies } from '@/api/policies'
 import { useDebouncedValue } from '@/hooks/useDebouncedValue'
-import { useIsOnline } from '@/hooks/useIsOnline'
 import { useZoneInfiniteQuery } from '@/hooks/useZoneInfiniteQuery'
 
 export const ALL_OPTION = 'all'
@@ -13,7 +11,6 @@ const DEFAULT_FILTERS = { keyword: '', level: ALL_OPTION, year: ALL_OPTION }
 const SINGLE_NON_CJK_CHARACTER_PATTERN = /^[^\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af\uf900-\ufaff]$/
 
 export function usePolicySearch() {
-  const isOnline = useIsOnline()
   const [filters, setFilters] = useState(DEFAULT_FILTERS)
   const keyword = useDebouncedValue(filters.keyword.trim())
   const isKeywordTooShort = SINGLE_NON_CJK_CHARACTER_PATTERN.test(keyword)
@@ -26,8 +23,7 @@ export function usePolicySearch() {
     'policies',
     searchPolicies,
     { ...filterParams, limit: PAGE_SIZE },
-    // While offline, the previous results would stay on screen as those of the new search.
-    { placeholderData: isOnline ? keepPreviousData : undefined },
+    { isSearch: true },
   )
 
   return {
