@@ -3,6 +3,11 @@
   font-family: Inter, 'Noto Sans CJK SC', system-ui, sans-serif !important;
 }
 
+/* A phone breaks a word that is wider than its column. */
+:where(#root [dir]) {
+  min-width: 0;
+}
+
 /* A phone draws no permanent scroll bars. */
 * {
   scrollbar-width: none;

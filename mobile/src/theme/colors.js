@@ -57,6 +57,7 @@ export const darkColors = {
   raisedBorder: '#31598F',
   divider: '#1D2D47',
   accent: '#60A5FA',
+  highlight: '#38BDF8',
   green: '#34D399',
   red: '#F87171',
   grey: '#8FA3BF',

@@ -24,7 +24,12 @@ export function BigScreen() {
     <SafeAreaView testID="big-screen" style={styles.page}>
       <StatusBar hidden />
       <Stack gap={gap} style={[styles.content, { padding, paddingHorizontal: padding * 1.5 }]}>
-        <BigScreenHeader summary={query.data} isStale={isStale} onExit={closeScreen} />
+        <BigScreenHeader
+          summary={query.data}
+          isStale={isStale}
+          isDayOver={isDayOver}
+          onExit={closeScreen}
+        />
         <QueryState query={query} isPolling isDark skeleton={<DashboardSkeleton />}>
           {(summary) => <Dashboard summary={summary} isStale={isStale} isDayOver={isDayOver} />}
         </QueryState>

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { Badge, Dot, Icon, Logo, Row, Touchable } from '@/components/common'
+import { describeComparison } from '@/components/live/comparisonText'
 import { useCurrentZone } from '@/hooks/useCurrentZone'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useIsOnline } from '@/hooks/useIsOnline'
@@ -10,22 +11,23 @@ import { darkColors, MIN_TOUCH_SIZE, radii } from '@/theme'
 import { PanelText } from './Panel'
 import { useBigScreenSizes } from './useBigScreenSizes'
 
-function UpdateStatus({ summary, isStale }) {
+function UpdateStatus({ summary, isStale, isDayOver }) {
   const { t } = useTranslation()
   const { formatTimeWithSeconds, formatWeekdayDate } = useFormatter()
-  const { isCompact, gap, fontSizes } = useBigScreenSizes()
+  const { isPortrait, gap, fontSizes } = useBigScreenSizes()
 
   return (
-    <Row gap={gap} style={styles.status}>
-      {!isCompact && <PanelText size="body">{t('bigScreen.changeBasis')}</PanelText>}
-      {isStale ? (
-        <Badge tone="amber" label={t('terms.stale')} />
-      ) : (
-        <Dot color={darkColors.green} size={fontSizes.caption * 0.8} />
-      )}
-      <PanelText size="body">
-        {t('bigScreen.lastUpdated', { time: formatTimeWithSeconds(summary.generatedAt) })}
-      </PanelText>
+    <Row isSpread gap={gap * 1.5}>
+      <View style={!isPortrait && styles.rightAligned}>
+        <Row gap={gap / 2}>
+          {!isStale && <Dot color={darkColors.green} size={fontSizes.caption * 0.7} />}
+          <PanelText>
+            {t('live.lastUpdated', { time: formatTimeWithSeconds(summary.generatedAt) })}
+          </PanelText>
+        </Row>
+        <PanelText>{describeComparison(summary, !isDayOver, t)}</PanelText>
+      </View>
+      {isStale && <Badge tone="amber" label={t('terms.stale')} />}
       <PanelText size="body" isStrong>
         {formatWeekdayDate(summary.date)}
       </PanelText>
@@ -33,12 +35,12 @@ function UpdateStatus({ summary, isStale }) {
   )
 }
 
-export function BigScreenHeader({ summary, isStale, onExit }) {
+export function BigScreenHeader({ summary, onExit, ...statusProps }) {
   const { t } = useTranslation()
   const zone = useCurrentZone()
   const isOnline = useIsOnline()
   const { isPortrait, gap, icon, fontSizes } = useBigScreenSizes()
-  const status = summary && <UpdateStatus summary={summary} isStale={isStale} />
+  const status = summary && <UpdateStatus summary={summary} {...statusProps} />
 
   return (
     <>
@@ -70,7 +72,7 @@ export function BigScreenHeader({ summary, isStale, onExit }) {
 }
 
 const styles = StyleSheet.create({
-  status: { maxWidth: '100%' },
+  rightAligned: { alignItems: 'flex-end' },
   zoneName: { flex: 1 },
   exitTouchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', marginVertical: -4 },
   exitButton: { borderColor: darkColors.raisedBorder, borderWidth: 1, borderRadius: radii.pill },

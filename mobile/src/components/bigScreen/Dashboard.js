@@ -16,7 +16,7 @@ function PanelGrid({ sidePanel, children }) {
   const { isPortrait, gap } = useBigScreenSizes()
   return (
     <Stack gap={gap} style={[styles.fill, !isPortrait && styles.row]}>
-      <Stack gap={gap} style={{ flex: isPortrait ? 1.25 : 2 }}>
+      <Stack gap={gap} style={styles.mainPanels}>
         {children}
       </Stack>
       {sidePanel}
@@ -60,6 +60,7 @@ export function Dashboard({ summary, isStale, isDayOver }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  mainPanels: { flex: 2 },
   row: { flexDirection: 'row' },
   skeletonTiles: { flexDirection: 'row', height: '18%' },
 })

@@ -54,7 +54,7 @@ export function Panel({ title, accessory, style, children, ...viewProps }) {
       {...viewProps}
       style={[styles.panel, { padding, paddingHorizontal: padding + 2, gap: gap / 3 }, style]}
     >
-      <Row isSpread>
+      <Row isSpread isWrapping>
         <PanelText role="heading" style={styles.title}>
           {title}
         </PanelText>

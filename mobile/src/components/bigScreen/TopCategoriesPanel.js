@@ -1,20 +1,44 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
 
-import { ProgressBar, Row } from '@/components/common'
+import { Row } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
-import { darkColors } from '@/theme'
+import { colors, darkColors } from '@/theme'
 
 import { Panel, PanelMessage, PanelText } from './Panel'
 import { useBigScreenSizes } from './useBigScreenSizes'
 
+function GradientBar({ fraction, height }) {
+  const shape = { height, rx: height / 2 }
+  return (
+    <Svg width="100%" height={height}>
+      <Defs>
+        <LinearGradient id="bar-gradient">
+          <Stop offset={0} stopColor={colors.primary} />
+          <Stop offset={1} stopColor={darkColors.highlight} />
+        </LinearGradient>
+      </Defs>
+      <Rect {...shape} width="100%" fill={darkColors.divider} />
+      <Rect {...shape} width={`${fraction * 100}%`} fill="url(#bar-gradient)" />
+    </Svg>
+  )
+}
+
 function CategoryRow({ rank, category, value, fraction }) {
   const { formatMetric } = useFormatter()
-  const { isCompact, barHeight, fontSizes } = useBigScreenSizes()
+  const { isCompact, isPortrait, barHeight, fontSizes } = useBigScreenSizes()
   const size = isCompact ? 'caption' : 'body'
 
   return (
-    <View accessible style={[styles.row, { gap: isCompact ? 0 : barHeight * 0.7 }]}>
+    <View
+      accessible
+      style={[
+        styles.row,
+        isPortrait && styles.twoColumnRow,
+        { gap: isCompact ? 0 : barHeight * 0.7 },
+      ]}
+    >
       <Row gap={barHeight}>
         <PanelText size={size} style={[styles.number, { width: fontSizes[size] * 1.4 }]}>
           {rank}
@@ -26,11 +50,7 @@ function CategoryRow({ rank, category, value, fraction }) {
           {formatMetric('goodsValue', value)}
         </PanelText>
       </Row>
-      <ProgressBar
-        fraction={fraction}
-        color={darkColors.accent}
-        style={[styles.track, { height: barHeight }]}
-      />
+      <GradientBar fraction={fraction} height={barHeight} />
     </View>
   )
 }
@@ -44,7 +64,7 @@ export function TopCategoriesPanel({ categories }) {
       {categories.length === 0 ? (
         <PanelMessage>{t('bigScreen.noRecords')}</PanelMessage>
       ) : (
-        <View style={styles.fill}>
+        <View style={styles.list}>
           {categories.map(({ category, value }, index) => (
             <CategoryRow
               key={category}
@@ -62,7 +82,9 @@ export function TopCategoriesPanel({ categories }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  row: { height: '10%', justifyContent: 'center' },
+  list: { flex: 1, flexWrap: 'wrap', alignContent: 'space-between' },
+  // Both heights are under an exact fraction, so that rounding cannot wrap a column's last row.
+  row: { width: '100%', height: '9.9%', justifyContent: 'center' },
+  twoColumnRow: { width: '48%', height: '19.8%' },
   number: { flexShrink: 0 },
-  track: { backgroundColor: darkColors.divider },
 })

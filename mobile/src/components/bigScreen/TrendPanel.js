@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { Chart } from '@/components/charts'
 import { Icon, Row } from '@/components/common'
+import { useFormatter } from '@/hooks/useFormatter'
 import { useLayoutSize } from '@/hooks/useLayoutSize'
 import { DIRECTIONS } from '@/utils/dimensions'
 
@@ -29,6 +30,7 @@ function TrendLegend() {
 export function TrendPanel({ trend }) {
   const { t } = useTranslation()
   const { fontSizes } = useBigScreenSizes()
+  const title = t('bigScreen.trend', { unit: useFormatter().getMetricUnit('goodsValue') })
   const [{ height }, handleLayout] = useLayoutSize(INITIAL_CHART_SIZE)
   const directionSeries = DIRECTIONS.map((direction) => ({
     type: direction === 'import' ? 'area' : 'line',
@@ -38,7 +40,7 @@ export function TrendPanel({ trend }) {
   }))
 
   return (
-    <Panel title={t('bigScreen.trend')} accessory={<TrendLegend />}>
+    <Panel title={title} accessory={<TrendLegend />}>
       {trend.every(({ value }) => value === null) ? (
         <PanelMessage>{t('bigScreen.noRecords')}</PanelMessage>
       ) : (
@@ -46,7 +48,8 @@ export function TrendPanel({ trend }) {
           <Chart
             isDark
             hasLegend={false}
-            label={t('bigScreen.trend')}
+            hasUnit={false}
+            label={title}
             metric="goodsValue"
             height={height}
             fontSize={fontSizes.caption}

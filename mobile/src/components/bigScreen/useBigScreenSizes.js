@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native'
 const REFERENCE_LONG_SIDE = 1280
 const REFERENCE_SHORT_SIDE = 760
 const COMPACT_SCALE = 0.7
-const MIN_WIDTH_FOR_TILE_LABELS = 830
+const MIN_LABELLED_TILE_WIDTH = 207
 
 /** Returns sizes in proportion to the window, each with a minimum that is legible on a phone. */
 export function useBigScreenSizes() {
@@ -12,12 +12,13 @@ export function useBigScreenSizes() {
     Math.max(width, height) / REFERENCE_LONG_SIDE,
     Math.min(width, height) / REFERENCE_SHORT_SIDE,
   )
+  const isPortrait = height > width
   const scaleSize = (referenceSize, minimum) => Math.max(Math.round(referenceSize * scale), minimum)
 
   return {
-    isPortrait: height > width,
+    isPortrait,
     isCompact: scale < COMPACT_SCALE,
-    hasNarrowTiles: width > height && width < MIN_WIDTH_FOR_TILE_LABELS,
+    hasNarrowTiles: width / (isPortrait ? 2 : 4) < MIN_LABELLED_TILE_WIDTH,
     gap: scaleSize(12, 6),
     padding: scaleSize(14, 6),
     icon: scaleSize(36, 24),

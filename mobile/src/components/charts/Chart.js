@@ -21,6 +21,7 @@ const MAX_FONT_SCALE = 1.3
  * @param {import('./geometry/series').ChartPoint[]} props.points
  * @param {import('./geometry/series').ChartSeries[]} props.series
  * @param {string} [props.metric] Selects the unit. Without it, values are plain numbers.
+ * @param {boolean} [props.hasUnit] False when the surrounding card names the unit.
  * @param {number} [props.dividerIndex] Index of the point with a vertical dotted line.
  * @param {{label: string, onPress: Function}} [props.action] Tooltip button; receives the point.
  */
@@ -33,6 +34,7 @@ export function Chart({
   fontSize,
   dividerIndex,
   hasZeroBaseline,
+  hasUnit,
   hasLegend = true,
   isDark = false,
   action,
@@ -51,6 +53,7 @@ export function Chart({
     height,
     formatter,
     hasZeroBaseline,
+    hasUnit,
     fontSize: fontSize ?? AXIS_FONT_SIZE * Math.min(fontScale, MAX_FONT_SCALE),
   })
   const chart = { layout, points, series, palette }

@@ -1,15 +1,19 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Button, ChangeBadge, ProgressBar, Row, Text, Touchable } from '@/components/common'
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '@/theme'
 
+const TRAILING_WIDTH = 80
+
 function RankedBar({ item, fraction, color }) {
   const { label, valueText, detailText, changePercent, isSelected, onPress } = item
   const hasChange = changePercent !== undefined
+  // A fixed width gives every bar the same track length, and so the same scale.
+  const width = TRAILING_WIDTH * useWindowDimensions().fontScale
   const detail = detailText ? (
-    <Text variant="caption" align="right" style={styles.detail}>
+    <Text variant="caption" align="right" style={{ width }}>
       {detailText}
     </Text>
   ) : null
@@ -76,13 +80,12 @@ export function RankedBars({ items, color = colors.primary, collapsedCount = Inf
   )
 }
 
-const TRAILING_WIDTH = 76
-
 const styles = StyleSheet.create({
   list: { marginVertical: -spacing.xs },
   item: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'space-evenly',
+    gap: 2,
     padding: 6,
     marginHorizontal: -6,
     borderRadius: radii.control,
@@ -90,6 +93,5 @@ const styles = StyleSheet.create({
   selected: { backgroundColor: colors.page },
   label: { flex: 1, fontWeight: '600' },
   change: { minWidth: TRAILING_WIDTH, alignItems: 'flex-end' },
-  detail: { minWidth: TRAILING_WIDTH },
   bar: { flex: 1 },
 })

@@ -12,6 +12,7 @@ import { Touchable } from './Touchable'
 
 export function StatTile({
   label,
+  labelAccessory,
   value,
   color,
   isSelected,
@@ -26,7 +27,10 @@ export function StatTile({
       style={[cardStyle, styles.tile, isSelected && styles.selected, isMuted && styles.muted]}
     >
       <View>
-        <Text variant="label">{label}</Text>
+        <Row isSpread isWrapping gap={0}>
+          <Text variant="label">{label}</Text>
+          {labelAccessory}
+        </Row>
         <FittedText fontSize={24} color={isMuted ? colors.muted : color}>
           {value}
         </FittedText>

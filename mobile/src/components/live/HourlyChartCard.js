@@ -5,30 +5,35 @@ import { Chart } from '@/components/charts'
 import { buildDirectionSeries } from '@/components/charts/directionSeries'
 import { Card, Divider, Notice, Row, Text } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
+import { useIsShortWindow } from '@/hooks/useIsShortWindow'
 import { useIsTablet } from '@/hooks/useIsTablet'
 import { seriesColors } from '@/theme'
 
 import { formatHour } from './hourFormat'
 
-const CHART_HEIGHTS = { phone: 170, tablet: 300 }
+const CHART_HEIGHTS = { shortWindow: 136, phone: 170, tablet: 300 }
 
-function buildSeries(t) {
+/** Exports are stacked on imports, so the upper line is comparable with the previous day's total. */
+function buildSeries(isToday, t) {
+  const [importSeries, exportSeries] = buildDirectionSeries(t, 'area')
   return [
+    importSeries,
+    { ...exportSeries, baseKey: importSeries.key },
+    { key: 'value', label: t('terms.total'), type: 'tooltip' },
     {
       key: 'previousDayValue',
-      label: t('live.previousDayTotal'),
+      label: t(isToday ? 'live.yesterdayTotal' : 'live.previousDayTotal'),
       color: seriesColors.comparison,
       type: 'dashed',
     },
-    { key: 'value', label: t('terms.total'), color: seriesColors.total, type: 'area' },
-    ...buildDirectionSeries(t, 'line'),
   ]
 }
 
-export function HourlyChartCard({ summary, metric }) {
+export function HourlyChartCard({ summary, metric, isToday }) {
   const { t } = useTranslation()
-  const { formatExactMetric } = useFormatter()
-  const height = CHART_HEIGHTS[useIsTablet() ? 'tablet' : 'phone']
+  const { formatExactMetric, getMetricUnit } = useFormatter()
+  const deviceType = useIsTablet() ? 'tablet' : 'phone'
+  const height = CHART_HEIGHTS[useIsShortWindow() ? 'shortWindow' : deviceType]
   const title = t('live.byHour', { metric: t(`terms.metric.${metric}`) })
   const { value, untimedValue } = summary.tiles.find((tile) => tile.metric === metric)
   const points = summary.hours[metric].map((point) => ({
@@ -39,12 +44,13 @@ export function HourlyChartCard({ summary, metric }) {
   }))
 
   return (
-    <Card title={title} style={styles.card}>
+    <Card title={title} caption={getMetricUnit(metric)} style={styles.card}>
       <Chart
         label={title}
         metric={metric}
         points={points}
-        series={buildSeries(t)}
+        series={buildSeries(isToday, t)}
+        hasUnit={false}
         height={height}
       />
       {untimedValue !== null && (

@@ -5,14 +5,7 @@ import { Badge, Dot, Row, Text } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
 import { colors, tones } from '@/theme'
 
-import { formatHour } from './hourFormat'
-
-function describeComparison({ currentHour }, isToday, t) {
-  if (currentHour === null) return t('live.changeOnPreviousDay')
-  if (currentHour === 0) return t('live.changeAfterFirstHour')
-  const hour = formatHour(currentHour)
-  return t(isToday ? 'live.changeOnYesterdayUntil' : 'live.changeOnPreviousDayUntil', { hour })
-}
+import { describeComparison } from './comparisonText'
 
 export function LiveHeading({ summary, isToday, isStale }) {
   const { t } = useTranslation()

@@ -12,7 +12,7 @@ import { LiveHeading } from './LiveHeading'
 import { LiveTile } from './LiveTile'
 import { SourcesCard } from './SourcesCard'
 
-function DayFigures({ summary, isStale }) {
+function DayFigures({ summary, isToday, isStale }) {
   const [metric, setMetric] = useState('goodsValue')
   return (
     <>
@@ -30,7 +30,7 @@ function DayFigures({ summary, isStale }) {
       <Columns
         leftFlex={3}
         rightFlex={2}
-        left={<HourlyChartCard summary={summary} metric={metric} />}
+        left={<HourlyChartCard summary={summary} metric={metric} isToday={isToday} />}
         right={<SourcesCard sources={summary.sources} metric={metric} />}
       />
     </>
@@ -58,7 +58,7 @@ export function LiveScreen() {
           <>
             <LiveHeading summary={summary} isToday={isToday} isStale={isStale} />
             {summary.hasRecords ? (
-              <DayFigures summary={summary} isStale={isStale} />
+              <DayFigures summary={summary} isToday={isToday} isStale={isStale} />
             ) : (
               <LiveEmptyState summary={summary} isToday={isToday} onSelectDate={setPastDate} />
             )}

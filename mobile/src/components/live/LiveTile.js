@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { Badge, BadgeRow, ChangeBadge, ProgressBar, Row, StatTile, Text } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
+import { useIsShortWindow } from '@/hooks/useIsShortWindow'
 import { colors, seriesColors } from '@/theme'
 import { DIRECTIONS } from '@/utils/dimensions'
 
@@ -19,24 +20,42 @@ function DirectionSplitBar({ importSharePercent, isMuted }) {
   )
 }
 
+/** In a short window the tile is compact, which leaves room for the chart that it selects. */
 export function LiveTile({ tile, isStale, isSelected, onPress }) {
   const { t } = useTranslation()
   const { formatMetric, formatCompactNumber } = useFormatter()
+  const isCompact = useIsShortWindow()
+  const change = (
+    <ChangeBadge
+      percent={tile.changePercent}
+      isPlain={isCompact}
+      isMuted={isStale}
+      style={styles.plainChange}
+    />
+  )
+  const staleBadge = isStale && <Badge tone="amber" label={t('terms.stale')} />
 
   return (
     <StatTile
       label={t(`terms.metric.${tile.metric}`)}
+      labelAccessory={isCompact && change}
       value={formatMetric(tile.metric, tile.value)}
       isSelected={isSelected}
       isMuted={isStale}
       accessibilityHint={t('live.tileHint')}
       onPress={onPress}
     >
-      <BadgeRow>
-        <ChangeBadge percent={tile.changePercent} isMuted={isStale} />
-        {isStale && <Badge tone="amber" label={t('terms.stale')} />}
-      </BadgeRow>
-      <DirectionSplitBar importSharePercent={tile.importSharePercent} isMuted={isStale} />
+      {isCompact ? (
+        staleBadge
+      ) : (
+        <>
+          <BadgeRow>
+            {change}
+            {staleBadge}
+          </BadgeRow>
+          <DirectionSplitBar importSharePercent={tile.importSharePercent} isMuted={isStale} />
+        </>
+      )}
       <View>
         {DIRECTIONS.map((direction) => (
           <Row key={direction} isSpread>
@@ -52,5 +71,6 @@ export function LiveTile({ tile, isStale, isSelected, onPress }) {
 }
 
 const styles = StyleSheet.create({
+  plainChange: { fontSize: 11 },
   splitBar: { height: 4 },
 })

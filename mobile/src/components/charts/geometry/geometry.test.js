@@ -125,6 +125,20 @@ describe('series', () => {
     expect(shapes.map(({ fillOpacity }) => fillOpacity)).toEqual([1, UNFINISHED_OPACITY])
   })
 
+  test('ends a line before an unfinished point', () => {
+    const points = [...createPoints(['5', '6']), { label: 'c', value: '1', isUnfinished: true }]
+    const [path] = buildSeriesShapes(createChart({ points, series: [LINE] }))
+    expect(path.d.match(/[ML]/g)).toEqual(['M', 'L'])
+  })
+
+  test('extends the axis to the top of stacked areas', () => {
+    const { layout } = createChart({
+      points: [{ label: 'a', base: '60', value: '40' }],
+      series: [{ ...LINE, type: 'area', baseKey: 'base' }],
+    })
+    expect(layout.domain).toEqual([0, 100])
+  })
+
   test('starts a joined series at the last value of the other', () => {
     const points = [{ actual: '1' }, { actual: '2' }, { predicted: '3' }]
     expect(getPlotValues(points, { key: 'predicted', joinsKey: 'actual' })).toEqual([null, 2, 3])

@@ -15,8 +15,10 @@ function listPlotValues(points, series) {
   const stackTops = stackBars(points, series)
     .flat()
     .map(({ end }) => end)
-  const keys = getDrawnSeries(series).flatMap(({ key, upperKey }) => [key, upperKey ?? key])
-  const values = keys.flatMap((key) => getPlotValues(points, { key }))
+  const values = getDrawnSeries(series).flatMap(({ key, upperKey, baseKey }) => [
+    ...getPlotValues(points, { key, baseKey }),
+    ...getPlotValues(points, { key: upperKey }),
+  ])
   return [...stackTops, ...values].filter((value) => value !== null)
 }
 
@@ -37,8 +39,10 @@ export function computeChartLayout({
   formatter,
   fontSize = AXIS_FONT_SIZE,
   hasZeroBaseline = true,
+  hasUnit = true,
 }) {
-  const top = fontSize * (metric ? 2.2 : 0.8)
+  const unit = hasUnit && metric && formatter.getMetricUnit(metric)
+  const top = fontSize * (unit ? 2.2 : 0.8)
   const bottom = height - fontSize * 1.9
   const tickCount = Math.min(
     Math.max((bottom - top) / (fontSize * TICK_SPACING_EM), 2),
@@ -62,7 +66,7 @@ export function computeChartLayout({
     fontSize,
     plot: { left, top, bottom },
     domain: yScale.domain(),
-    unit: metric && formatter.getMetricUnit(metric),
+    unit,
     step,
     xPositions,
     xLabels: selectAxisLabels({ points, xPositions, width, fontSize, formatter }),

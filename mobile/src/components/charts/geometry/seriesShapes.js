@@ -6,7 +6,7 @@ import { getPlotValues, stackBars, UNFINISHED_OPACITY } from './series'
 const BAR_WIDTH_RATIO = 0.68
 const MAX_BAR_WIDTH = 48
 const BAR_RADIUS = 4
-const AREA_OPACITY = 0.1
+const AREA_OPACITY = 0.16
 const DOT_RADIUS_EM = 0.27
 const STROKE_WIDTH_EM = 0.18
 const MIN_STROKE_WIDTH = 1.25
@@ -61,12 +61,21 @@ function buildBandShape({ layout, points }, { key, upperKey, joinsKey, color }) 
   return { tag: 'path', d: buildAreaPath(layout, lowerValues, upperValues), fill: color }
 }
 
+/** A line stops before an unfinished point, whose partial value would look like a fall. */
+function getFinishedValues(points, series) {
+  return getPlotValues(points, series).map((value, index) =>
+    points[index].isUnfinished ? null : value,
+  )
+}
+
 /** Marks unfinished points, and points between two gaps, which a path would not show. */
-function buildDotShapes({ layout, points, palette }, values, color) {
+function buildDotShapes({ layout, points, palette }, series) {
+  const { color } = series
   const yScale = createYScale(layout)
-  return values.flatMap((value, index) => {
+  const lineValues = getFinishedValues(points, series)
+  return getPlotValues(points, series).flatMap((value, index) => {
     const { isUnfinished } = points[index]
-    const isIsolated = (values[index - 1] ?? values[index + 1] ?? null) === null
+    const isIsolated = (lineValues[index - 1] ?? lineValues[index + 1] ?? null) === null
     if (value === null || !(isIsolated || isUnfinished)) return []
     return {
       tag: 'circle',
@@ -103,21 +112,18 @@ function buildDashedShape({ layout, points }, dashedSeries) {
 }
 
 function buildLineShapes(chart, lineSeries) {
-  const { layout, points } = chart
-  const stroke = lineSeries.color
-  const values = getPlotValues(points, lineSeries)
-  const finishedValues = values.map((value, index) => (points[index].isUnfinished ? null : value))
-  // The opaque stroke covers the lighter one everywhere except next to an unfinished point.
+  const values = getFinishedValues(chart.points, lineSeries)
   return [
-    createStrokeShape(layout, values, { stroke, strokeOpacity: UNFINISHED_OPACITY }),
-    createStrokeShape(layout, finishedValues, { stroke }),
-    ...buildDotShapes(chart, values, stroke),
+    createStrokeShape(chart.layout, values, { stroke: lineSeries.color }),
+    ...buildDotShapes(chart, lineSeries),
   ]
 }
 
 function buildAreaShapes(chart, areaSeries) {
-  const values = getPlotValues(chart.points, areaSeries)
-  const baseline = values.map(() => chart.layout.domain[0])
+  const values = getFinishedValues(chart.points, areaSeries)
+  const baseline = getPlotValues(chart.points, { key: areaSeries.baseKey }).map(
+    (value) => value ?? chart.layout.domain[0],
+  )
   const d = buildAreaPath(chart.layout, baseline, values)
   return [
     { tag: 'path', d, fill: areaSeries.color, fillOpacity: AREA_OPACITY },
@@ -135,7 +141,7 @@ const SHAPE_BUILDERS = {
 /** @returns {import('./axisShapes').Shape[]} The marks of `chart.series`, back to front. */
 export function buildSeriesShapes(chart) {
   const pathShapes = BACK_TO_FRONT_TYPES.flatMap((type) =>
-    chart.series.filter((series) => series.type === type),
+    chart.series.filter((series) => series.type === type).reverse(),
   )
     .flatMap((series) => SHAPE_BUILDERS[series.type](chart, series))
     // d3 returns a null path for a series without values.
