@@ -4,10 +4,10 @@ from collections import defaultdict
 from decimal import Decimal
 from typing import NamedTuple
 
-from sqlmodel import Session, col, select
+from sqlmodel import Session, select
 
 from tallyport.analytics.periods import DateRange
-from tallyport.analytics.selection import Selection
+from tallyport.analytics.selection import Selection, match_date_range
 from tallyport.analytics.series import split_by_month
 from tallyport.enums import AgeBand
 from tallyport.models.aggregates import (
@@ -57,18 +57,17 @@ def _read_breakdown(
 ) -> dict[str, Decimal]:
     """Sum the whole months of `date_range` from the monthly table, and the rest from the daily."""
     parts = split_by_month(date_range)
-    months = [part.month for part in parts if part.is_whole_month]
-    days = [
-        day for part in parts if not part.is_whole_month for day in part.date_range.list_dates()
-    ]
+    months = [part.date_range for part in parts if part.is_whole_month]
+    scans = [(breakdown.daily_table, part.date_range) for part in parts if not part.is_whole_month]
+    if months:
+        whole_months = DateRange(months[0].start_date, months[-1].end_date)
+        scans.append((breakdown.monthly_table, whole_months))
     totals: dict[str, Decimal] = defaultdict(Decimal)
-    for table, dates in ((breakdown.monthly_table, months), (breakdown.daily_table, days)):
-        if not dates:
-            continue
+    for table, scanned_range in scans:
         key_column = getattr(table, breakdown.column_name)
         statement = (
             select(key_column, selection.sum_metric(table))
-            .where(selection.match_aggregates(table), col(table.local_date).in_(dates))
+            .where(selection.match_aggregates(table), match_date_range(table, scanned_range))
             .group_by(key_column)
         )
         for key, value in session.exec(statement):
