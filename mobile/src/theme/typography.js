@@ -4,7 +4,9 @@ import { colors } from './colors'
 export const CHART_FONT_FAMILY = 'System, system-ui, sans-serif'
 
 export const typography = {
-  figure: { fontSize: 26, lineHeight: 32, fontWeight: '800', letterSpacing: -0.5 },
+  // Has no line height: `adjustsFontSizeToFit` does not scale one, and shrinks the text to the minimum
+  // if it exceeds the rounded frame by a fraction of a pixel.
+  figure: { fontSize: 26, fontWeight: '800', letterSpacing: -0.5 },
   title: { fontSize: 20, lineHeight: 26, fontWeight: '800', letterSpacing: -0.2 },
   header: { fontSize: 17, lineHeight: 22, fontWeight: '700' },
   cardTitle: { fontSize: 14, lineHeight: 20, fontWeight: '800' },

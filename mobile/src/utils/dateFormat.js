@@ -11,11 +11,13 @@ const PATTERNS = {
     long: { day: 'd MMM y', month: 'MMM y', quarter: 'y QQQ', year: 'y' },
     short: { day: 'd MMM', month: 'MMM', quarter: 'QQQ', year: 'y' },
     weekday: { day: 'EEE d MMM y' },
+    dayOfMonth: { day: 'd' },
   },
   zh: {
     long: { day: 'y年M月d日', month: 'y年M月', quarter: 'y年QQQQ', year: 'y年' },
     short: { day: 'M月d日', month: 'M月', quarter: 'QQQQ', year: 'y' },
     weekday: { day: 'y年M月d日 EEE' },
+    dayOfMonth: { day: 'd日' },
   },
 }
 
@@ -45,13 +47,17 @@ export function formatPeriod(periodKey, language, style = 'long') {
   return format(parsePeriodStart(periodKey), pattern, { locale: DATE_LOCALES[language] })
 }
 
-/** Formats an inclusive range of periods of one type. A shared year is written once. */
+function getAbbreviatedStyle(startKey, endKey) {
+  if (getPeriodYear(startKey) !== getPeriodYear(endKey)) return 'long'
+  return startKey.slice(0, 7) === endKey.slice(0, 7) ? 'dayOfMonth' : 'short'
+}
+
+/** Formats an inclusive range of periods of one type. A shared year or month is written once. */
 export function formatPeriodRange(startKey, endKey, language) {
   if (!startKey || !endKey) return MISSING_VALUE_TEXT
   if (startKey === endKey) return formatPeriod(startKey, language)
-  const sharedYearStyles = language === 'zh' ? ['long', 'short'] : ['short', 'long']
-  const [startStyle, endStyle] =
-    getPeriodYear(startKey) === getPeriodYear(endKey) ? sharedYearStyles : ['long', 'long']
+  const style = getAbbreviatedStyle(startKey, endKey)
+  const [startStyle, endStyle] = language === 'zh' ? ['long', style] : [style, 'long']
   return `${formatPeriod(startKey, language, startStyle)} – ${formatPeriod(endKey, language, endStyle)}`
 }
 

@@ -13,3 +13,10 @@ export const PERIOD_TYPES = ['month', 'quarter', 'year']
 export function buildTermOptions(t, termGroup, values) {
   return values.map((value) => ({ value, label: t(`terms.${termGroup}.${value}`) }))
 }
+
+export function buildDirectionOptions(t) {
+  return [
+    { value: 'both', label: t('terms.bothDirections') },
+    ...buildTermOptions(t, 'direction', DIRECTIONS),
+  ]
+}

@@ -2,8 +2,16 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { FilterBar, FilterPill, SegmentedControl } from '@/components/common'
+import { useCurrentZone } from '@/hooks/useCurrentZone'
 import { useFormatter } from '@/hooks/useFormatter'
-import { buildTermOptions, DIRECTIONS, METRICS, PERIOD_TYPES, SOURCES } from '@/utils/dimensions'
+import { getPeriodType } from '@/utils/dateFormat'
+import {
+  buildDirectionOptions,
+  buildTermOptions,
+  METRICS,
+  PERIOD_TYPES,
+  SOURCES,
+} from '@/utils/dimensions'
 
 const DIMENSIONS = ['time', 'category', 'ageBand']
 const COUNTED_SOURCES = 'counted'
@@ -16,6 +24,10 @@ export function AnalysisFilters({ filters, analysis, onChange }) {
   // The last options stay available while a request is pending or has failed.
   const [periodKeys, setPeriodKeys] = useState([])
   if (analysis && analysis.periodKeys !== periodKeys) setPeriodKeys(analysis.periodKeys)
+  const periodOptions = periodKeys
+    .filter((value) => getPeriodType(value) === filters.periodType)
+    .map((value) => ({ value, label: formatPeriod(value) }))
+  const countsAllSources = useCurrentZone().countedSources.length === SOURCES.length
 
   // The server's default period depends on the source, so the displayed period is kept explicitly.
   function handleSourceChange(source) {
@@ -29,21 +41,19 @@ export function AnalysisFilters({ filters, analysis, onChange }) {
         value={filters.dimension}
         onChange={(dimension) => onChange({ dimension })}
       />
-      <FilterBar isWrapping>
+      <FilterBar>
         <FilterPill
-          label={t('analysis.periodType')}
-          options={buildTermOptions(t, 'periodType', PERIOD_TYPES)}
-          value={filters.periodType}
-          onChange={(periodType) => onChange({ periodType, periodKey: undefined })}
-        />
-        {periodKey && (
-          <FilterPill
-            label={t('terms.filter.period')}
-            options={periodKeys.map((value) => ({ value, label: formatPeriod(value) }))}
-            value={periodKey}
-            onChange={(value) => onChange({ periodKey: value })}
+          label={t('terms.filter.period')}
+          options={periodOptions}
+          value={periodKey}
+          onChange={(value) => onChange({ periodKey: value })}
+        >
+          <SegmentedControl
+            options={buildTermOptions(t, 'periodType', PERIOD_TYPES)}
+            value={filters.periodType}
+            onChange={(periodType) => onChange({ periodType, periodKey: undefined })}
           />
-        )}
+        </FilterPill>
         <FilterPill
           label={t('terms.filter.metric')}
           options={buildTermOptions(t, 'metric', METRICS)}
@@ -52,14 +62,17 @@ export function AnalysisFilters({ filters, analysis, onChange }) {
         />
         <FilterPill
           label={t('terms.filter.direction')}
-          options={buildTermOptions(t, 'direction', ['both', ...DIRECTIONS])}
+          options={buildDirectionOptions(t)}
           value={filters.direction}
           onChange={(direction) => onChange({ direction })}
         />
         <FilterPill
           label={t('terms.filter.source')}
           options={[
-            { value: COUNTED_SOURCES, label: t('analysis.countedSources') },
+            {
+              value: COUNTED_SOURCES,
+              label: t(countsAllSources ? 'analysis.allSources' : 'analysis.countedSources'),
+            },
             ...buildTermOptions(t, 'source', SOURCES),
           ]}
           value={filters.source ?? COUNTED_SOURCES}

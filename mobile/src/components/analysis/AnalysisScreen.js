@@ -1,11 +1,10 @@
-import { router } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { getAnalysis } from '@/api/analysis'
 import { EmptyState, Notice, QueryState, Screen } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
-import { usePermissions } from '@/hooks/usePermissions'
+import { useImportAction } from '@/hooks/useImportAction'
 import { useZoneQuery } from '@/hooks/useZoneQuery'
 
 import { AnalysisFilters } from './AnalysisFilters'
@@ -22,18 +21,13 @@ const INITIAL_FILTERS = {
 function AnalysisEmptyState({ periodKey }) {
   const { t } = useTranslation()
   const { formatPeriod } = useFormatter()
-  const { canManageZone } = usePermissions()
+  const importAction = useImportAction()
   return (
     <EmptyState
       icon="chart-donut"
       title={t('analysis.empty.title', { period: formatPeriod(periodKey) })}
       message={t('analysis.empty.message')}
-      action={
-        canManageZone && {
-          label: t('analysis.empty.importData'),
-          onPress: () => router.navigate('/imports'),
-        }
-      }
+      action={importAction}
     />
   )
 }

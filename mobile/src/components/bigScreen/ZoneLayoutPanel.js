@@ -35,7 +35,7 @@ function SourceActivity({ subtotal: { totals, newestRecordAt }, isStale }) {
 function SourceNode({ subtotal, isStale }) {
   const { t } = useTranslation()
   const { formatMetric } = useFormatter()
-  const { isCompact, icon, padding, fontSizes } = useBigScreenSizes()
+  const { isCompact, isPortrait, icon, padding, fontSizes } = useBigScreenSizes()
   const { source, isCounted, totals } = subtotal
 
   return (
@@ -47,7 +47,7 @@ function SourceNode({ subtotal, isStale }) {
         !isCounted && styles.uncountedNode,
       ]}
     >
-      <View style={[styles.nodeHeader, isCompact && styles.compactNodeHeader]}>
+      <View style={[styles.nodeHeader, isCompact && !isPortrait && styles.compactNodeHeader]}>
         <Icon
           name={SOURCE_ICONS[source]}
           size={isCompact ? fontSizes.title : icon}
@@ -83,7 +83,7 @@ export function ZoneLayoutPanel({ sources, dayLabel, isStale }) {
         {sources.map((subtotal, index) => (
           <Fragment key={subtotal.source}>
             {index > 0 && (
-              <View style={[styles.flows, { paddingHorizontal: gap * 0.75 }]}>
+              <View style={[styles.flows, { paddingHorizontal: isCompact ? 2 : gap * 0.75 }]}>
                 {DIRECTIONS.map((direction) => (
                   <FlowArrow
                     key={direction}

@@ -13,16 +13,8 @@ import { Sheet } from './Sheet'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
-const PILL_GAP = 6
-
-/** A row of pills that scrolls to the screen's edges or, with `isWrapping`, breaks into lines. */
-export function FilterBar({ isWrapping = false, children }) {
-  if (isWrapping)
-    return (
-      <Row isWrapping gap={PILL_GAP} style={[styles.bar, styles.barContent]}>
-        {children}
-      </Row>
-    )
+/** A row of pills that scrolls to the screen's edges. */
+export function FilterBar({ children }) {
   return (
     <ScrollView
       horizontal
@@ -39,7 +31,7 @@ export function FilterBar({ isWrapping = false, children }) {
 export function Pill({ label, text, onPress }) {
   return (
     <Touchable aria-label={label} aria-valuetext={text} onPress={onPress} style={styles.touchArea}>
-      <Row gap={1} style={styles.pill}>
+      <Row gap={0} style={styles.pill}>
         <Text variant="smallStrong" numberOfLines={1} style={styles.text}>
           {text}
         </Text>
@@ -50,9 +42,11 @@ export function Pill({ label, text, onPress }) {
 }
 
 /** Holds the picker's draft value, so that turning the wheel sends no request before Done. */
-function FilterSheet({ label, options, value, onChange, onClose }) {
+function FilterSheet({ label, options, value, onChange, onClose, children }) {
   const { t } = useTranslation()
-  const [draftValue, setDraftValue] = useState(value)
+  const [pickedValue, setPickedValue] = useState()
+  // The options can change while the sheet is open.
+  const draftValue = options.some((option) => option.value === pickedValue) ? pickedValue : value
   const disabledReason = options.find((option) => option.value === draftValue)?.disabledReason
 
   function applyDraftValue() {
@@ -69,13 +63,15 @@ function FilterSheet({ label, options, value, onChange, onClose }) {
         <Button label={t('ui.done')} disabled={Boolean(disabledReason)} onPress={applyDraftValue} />
       }
     >
-      <OptionPicker label={label} options={options} value={draftValue} onChange={setDraftValue} />
+      {children}
+      <OptionPicker label={label} options={options} value={draftValue} onChange={setPickedValue} />
       {disabledReason ? <Notice tone="amber">{disabledReason}</Notice> : null}
     </Sheet>
   )
 }
 
-export function FilterPill({ label, options, value, onChange }) {
+/** `children` are shown in the sheet, above the picker. */
+export function FilterPill({ label, options, value, onChange, children }) {
   const [isOpen, setIsOpen] = useState(false)
   const selectedOption = options.find((option) => option.value === value)
   return (
@@ -88,7 +84,9 @@ export function FilterPill({ label, options, value, onChange }) {
           value={value}
           onChange={onChange}
           onClose={() => setIsOpen(false)}
-        />
+        >
+          {children}
+        </FilterSheet>
       )}
     </>
   )
@@ -96,13 +94,13 @@ export function FilterPill({ label, options, value, onChange }) {
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
-  barContent: { alignItems: 'center', columnGap: PILL_GAP, paddingHorizontal: spacing.lg },
+  barContent: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.lg },
   text: { fontWeight: '600' },
   touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   pill: {
     minHeight: 36,
-    paddingLeft: 10,
-    paddingRight: 5,
+    paddingLeft: 9,
+    paddingRight: 3,
     backgroundColor: colors.surface,
     borderColor: colors.border,
     borderWidth: 1,

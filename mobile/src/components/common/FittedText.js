@@ -35,7 +35,5 @@ export function FittedText({ fontSize = typography.figure.fontSize, children, ..
 
 const styles = StyleSheet.create({
   container: { alignSelf: 'stretch', justifyContent: 'center' },
-  // `adjustsFontSizeToFit` does not scale a line height. If a fixed one exceeds the rounded frame by
-  // a fraction of a pixel, no font size fits and the text shrinks to the minimum.
-  text: { lineHeight: undefined, includeFontPadding: false },
+  text: { includeFontPadding: false },
 })

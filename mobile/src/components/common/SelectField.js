@@ -20,6 +20,11 @@ function filterOptions(options, keyword) {
   )
 }
 
+function moveSelectionFirst(options, value) {
+  const isSelected = (option) => option.value === value
+  return [...options.filter(isSelected), ...options.filter((option) => !isSelected(option))]
+}
+
 function SearchableOptions({ options, value, onSelect }) {
   const { t } = useTranslation()
   const [keyword, setKeyword] = useState('')
@@ -27,7 +32,7 @@ function SearchableOptions({ options, value, onSelect }) {
     <>
       <SearchField value={keyword} onChangeText={setKeyword} placeholder={t('ui.search')} />
       <FlatList
-        data={filterOptions(options, keyword)}
+        data={moveSelectionFirst(filterOptions(options, keyword), value)}
         keyExtractor={(option) => option.value}
         keyboardShouldPersistTaps="handled"
         ItemSeparatorComponent={Divider}

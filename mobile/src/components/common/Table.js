@@ -1,14 +1,25 @@
 import { Fragment, isValidElement } from 'react'
+import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useLayoutSize } from '@/hooks/useLayoutSize'
 import { colors, MIN_TOUCH_SIZE, spacing } from '@/theme'
 
 import { Divider } from './Card'
+import { ChangeBadge } from './ChangeBadge'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
 const FLEX_ALIGNMENTS = { left: 'flex-start', center: 'center', right: 'flex-end' }
+
+// Below this window width, divided by the font scale, a column is too narrow for a filled badge.
+const FILLED_BADGE_MIN_WIDTH = 380
+
+export function ChangeCell({ percent }) {
+  const { width, fontScale } = useWindowDimensions()
+  const isPlain = width / fontScale < FILLED_BADGE_MIN_WIDTH
+  return <ChangeBadge percent={percent} isPlain={isPlain} style={styles.plainChange} />
+}
 
 function TableCell({ column, columnIndex, children, ...textProps }) {
   const { width, flex = 1, align = columnIndex === 0 ? 'left' : 'right' } = column
@@ -88,23 +99,33 @@ export function TableRow({
 
 /** A short table, which scrolls horizontally when it has less than `minWidth`. */
 export function Table({ columns, rows, minWidth = 0 }) {
+  const { t } = useTranslation()
   const windowSize = useWindowDimensions()
   const [visibleSize, handleLayout] = useLayoutSize(windowSize)
+  const scaledMinWidth = minWidth * windowSize.fontScale
+  const hasHiddenContent = scaledMinWidth - spacing.md > visibleSize.width
   return (
-    <ScrollView
-      horizontal
-      bounces={false}
-      onLayout={handleLayout}
-      contentContainerStyle={[styles.table, { minWidth: minWidth * windowSize.fontScale }]}
-    >
-      <TableHeader columns={columns} />
-      {rows.map(({ key, ...rowProps }, index) => (
-        <Fragment key={key}>
-          {index > 0 && <Divider />}
-          <TableRow columns={columns} errorWidth={visibleSize.width} {...rowProps} />
-        </Fragment>
-      ))}
-    </ScrollView>
+    <>
+      {hasHiddenContent && (
+        <Text variant="caption" align="right" style={styles.scrollHint}>
+          {t('ui.wideTableHint')}
+        </Text>
+      )}
+      <ScrollView
+        horizontal
+        bounces={false}
+        onLayout={handleLayout}
+        contentContainerStyle={[styles.table, { minWidth: scaledMinWidth }]}
+      >
+        <TableHeader columns={columns} />
+        {rows.map(({ key, ...rowProps }, index) => (
+          <Fragment key={key}>
+            {index > 0 && <Divider />}
+            <TableRow columns={columns} errorWidth={visibleSize.width} {...rowProps} />
+          </Fragment>
+        ))}
+      </ScrollView>
+    </>
   )
 }
 
@@ -121,6 +142,8 @@ const styles = StyleSheet.create({
   header: { minHeight: 34, borderBottomColor: colors.divider, borderBottomWidth: 1 },
   headerText: { textTransform: 'none', letterSpacing: 0 },
   strongRow: { backgroundColor: colors.titleStrip },
+  plainChange: { fontSize: 11 },
+  scrollHint: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   cell: { flexDirection: 'row' },
   error: {
     paddingHorizontal: spacing.md,

@@ -1,30 +1,25 @@
-import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import { Chart } from '@/components/charts'
 import { Card, Columns, EmptyState } from '@/components/common'
-import { usePermissions } from '@/hooks/usePermissions'
+import { useImportAction } from '@/hooks/useImportAction'
 
 import { buildActualPoints, buildActualSeries } from './forecastChart'
 import { RunPanel } from './RunPanel'
 
 function NextSteps({ forecast }) {
   const { t } = useTranslation()
-  const { canManageZone } = usePermissions()
+  const importAction = useImportAction('macro')
   const { canRun } = forecast.eligibility
   const stewardMessageKey = canRun ? 'forecast.empty.ready' : 'forecast.empty.needsData'
-  const importAction = {
-    label: t('forecast.empty.openImport'),
-    onPress: () => router.navigate('/imports?type=macro'),
-  }
 
   return (
     <>
       <EmptyState
         icon="chart-timeline-variant-shimmer"
         title={t('forecast.empty.title')}
-        message={t(canManageZone ? stewardMessageKey : 'forecast.empty.member')}
-        secondaryAction={canManageZone && !canRun ? importAction : undefined}
+        message={t(importAction ? stewardMessageKey : 'forecast.empty.member')}
+        action={!canRun && importAction}
       />
       <RunPanel forecast={forecast} />
     </>

@@ -41,12 +41,12 @@ export function ForecastResult({ forecast }) {
             <StatRow items={stats} />
             <DriversCard drivers={result.drivers} />
             <RunPanel forecast={forecast} />
-            <HoldoutCard metric={metric} points={result.holdoutPoints} />
           </>
         }
         right={
           <>
             <PredictionTable forecast={forecast} />
+            <HoldoutCard metric={metric} points={result.holdoutPoints} />
             <ModelCard forecast={forecast} />
           </>
         }

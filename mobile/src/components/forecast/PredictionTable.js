@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { Card, ChangeBadge, IconButton, Stack, Table, Text } from '@/components/common'
+import { Card, ChangeCell, IconButton, Stack, Table, Text } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useShareCsv } from '@/hooks/useShareCsv'
 import { spacing } from '@/theme'
@@ -10,11 +10,11 @@ const MIN_TABLE_WIDTH = 320
 
 function buildColumns(t) {
   return [
-    { key: 'month', title: t('terms.periodType.month'), flex: 1.5 },
+    { key: 'month', title: t('terms.periodColumn.month'), flex: 1.4 },
     { key: 'lower', title: t('forecast.table.lower') },
     { key: 'predicted', title: t('forecast.predicted'), flex: 1.15, isStrong: true },
     { key: 'upper', title: t('forecast.table.upper') },
-    { key: 'changePercent', title: t('terms.yearOnYearShort'), flex: 1.15 },
+    { key: 'changePercent', title: t('terms.yearOnYearShort'), flex: 1.25 },
   ]
 }
 
@@ -26,7 +26,7 @@ function buildCsvRows(points, unit, t) {
   ]
   return [
     [
-      t('terms.periodType.month'),
+      t('terms.periodColumn.month'),
       ...valueTitles.map((title) => `${title} (${unit})`),
       `${t('terms.yearOnYearShort')} (%)`,
     ],
@@ -56,7 +56,7 @@ export function PredictionTable({ forecast }) {
       lower: formatValue(point.lower),
       predicted: formatValue(point.predicted),
       upper: formatValue(point.upper),
-      changePercent: <ChangeBadge percent={point.changePercent} isPlain />,
+      changePercent: <ChangeCell percent={point.changePercent} />,
     },
   }))
 

@@ -28,7 +28,7 @@ function buildSeries({ chartType, direction }, points, t) {
     key: 'value',
     label: t('terms.total'),
     color: seriesColors.total,
-    type: isLine ? 'area' : 'tooltip',
+    type: isLine ? 'line' : 'tooltip',
   }
   return [total, ...buildDirectionSeries(t, chartType), yearEarlier]
 }

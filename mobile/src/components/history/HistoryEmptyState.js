@@ -1,14 +1,13 @@
-import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import { EmptyState } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
-import { usePermissions } from '@/hooks/usePermissions'
+import { useImportAction } from '@/hooks/useImportAction'
 
 import { formatBucketRange, getDefaultRange } from './ranges'
 
-/** Returns why `history` has no values, as a key under `history.empty`, and the way out. */
-function diagnoseEmptyHistory({ history, filters, canManageZone }) {
+/** Returns why `history` has no values, as a key under `history.empty`, and a filter change if one helps. */
+function diagnoseEmptyHistory({ history, filters }) {
   if (history.hasBlankValue) {
     return { cause: 'blankMetric', onPress: () => filters.setMetric('goodsValue') }
   }
@@ -16,8 +15,7 @@ function diagnoseEmptyHistory({ history, filters, canManageZone }) {
     return { cause: 'monthlyOnly', onPress: () => filters.setGranularity('month') }
   }
   if (!filters.coverage.dataRange) {
-    const cause = filters.granularity === 'day' ? 'noTradeRecords' : filters.scope
-    return { cause, onPress: canManageZone && (() => router.navigate('/imports')) }
+    return { cause: filters.granularity === 'day' ? 'noTradeRecords' : filters.scope }
   }
   if (filters.direction !== 'both') {
     return { cause: 'direction', onPress: () => filters.setDirection('both') }
@@ -28,8 +26,8 @@ function diagnoseEmptyHistory({ history, filters, canManageZone }) {
 export function HistoryEmptyState({ history, filters }) {
   const { t } = useTranslation()
   const formatter = useFormatter()
-  const { canManageZone } = usePermissions()
-  const { cause, onPress } = diagnoseEmptyHistory({ history, filters, canManageZone })
+  const importAction = useImportAction(filters.scope === 'macro' ? 'macro' : undefined)
+  const { cause, onPress } = diagnoseEmptyHistory({ history, filters })
   const { dataRange } = filters.coverage
   const range = dataRange && formatBucketRange(dataRange, filters.granularity, formatter)
 
@@ -38,7 +36,7 @@ export function HistoryEmptyState({ history, filters }) {
       icon="chart-bar"
       title={t(`history.empty.${cause}.title`)}
       message={t(`history.empty.${cause}.message`, { range })}
-      action={onPress && { label: t(`history.empty.${cause}.action`), onPress }}
+      action={onPress ? { label: t(`history.empty.${cause}.action`), onPress } : importAction}
     />
   )
 }

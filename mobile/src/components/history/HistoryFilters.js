@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { FilterBar, FilterPill, SegmentedControl } from '@/components/common'
-import { buildTermOptions, DIRECTIONS, METRICS, SCOPES } from '@/utils/dimensions'
+import { buildDirectionOptions, buildTermOptions, METRICS, SCOPES } from '@/utils/dimensions'
 
 import { RangePill } from './RangePill'
 import { GRANULARITIES } from './ranges'
@@ -14,10 +14,6 @@ export function HistoryFilters({ filters }) {
         ? option
         : { ...option, disabledReason: t('errors.scope_is_monthly') },
   )
-  const directionOptions = [
-    { value: 'both', label: t('history.bothDirections') },
-    ...buildTermOptions(t, 'direction', DIRECTIONS),
-  ]
 
   return (
     <>
@@ -36,7 +32,7 @@ export function HistoryFilters({ filters }) {
         />
         <FilterPill
           label={t('terms.filter.direction')}
-          options={directionOptions}
+          options={buildDirectionOptions(t)}
           value={filters.direction}
           onChange={filters.setDirection}
         />

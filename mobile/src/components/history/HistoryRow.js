@@ -1,21 +1,12 @@
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { DirectionValues } from '@/components/charts/DirectionValues'
-import { ChangeBadge, Row, TableRow, Text, Touchable } from '@/components/common'
+import { ChangeCell, Row, TableRow, Text, Touchable } from '@/components/common'
 import { colors, spacing, tones } from '@/theme'
 
 import { formatRowMarks } from './tableRows'
-
-// Below this window width, divided by the font scale, a column is too narrow for a filled badge.
-const FILLED_BADGE_MIN_WIDTH = 380
-
-function ChangeCell({ percent }) {
-  const { width, fontScale } = useWindowDimensions()
-  const isPlain = width / fontScale < FILLED_BADGE_MIN_WIDTH
-  return <ChangeBadge percent={percent} isPlain={isPlain} style={styles.plainChange} />
-}
 
 export const HistoryRow = memo(function HistoryRow({ row, layout, onDrillDown }) {
   const { t } = useTranslation()
@@ -62,7 +53,6 @@ export const HistoryRow = memo(function HistoryRow({ row, layout, onDrillDown })
 })
 
 const styles = StyleSheet.create({
-  plainChange: { fontSize: 11 },
   total: { backgroundColor: colors.titleStrip },
   details: { marginTop: -6, paddingHorizontal: spacing.md, paddingBottom: 10 },
 })

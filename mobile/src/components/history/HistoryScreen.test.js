@@ -66,7 +66,7 @@ test('rows drill down from year to month to day, and back', async () => {
 
   fireEvent.press(await findRow('2017'))
   fireEvent.press(await findRow('2017-04'))
-  expect(await screen.findByText('Goods value, 1 Apr – 30 Apr 2017')).toBeOnTheScreen()
+  expect(await screen.findByText('Goods value, 1 – 30 Apr 2017')).toBeOnTheScreen()
 
   fireEvent.press(screen.getByText('Back to months'))
   expect(await screen.findByText('Goods value, Jan – Dec 2017')).toBeOnTheScreen()

@@ -24,7 +24,7 @@ function buildColumns({ granularity, direction, hasDirectionColumns, totalText, 
   const valueTitle = t(direction === 'both' ? 'terms.total' : `terms.direction.${direction}`)
   const periodOnPeriodColumn = { key: 'periodOnPeriod', title: t('history.periodOnPeriodShort') }
   return [
-    { key: 'period', title: t(`terms.periodType.${granularity}`), flex: 1.1 },
+    { key: 'period', title: t(`terms.periodColumn.${granularity}`), flex: 1.1 },
     ...(hasDirectionColumns ? directionColumns : []),
     { key: 'value', title: valueTitle, isStrong: true, flex },
     ...(granularity === 'year' ? [] : [periodOnPeriodColumn]),

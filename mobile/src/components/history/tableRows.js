@@ -28,7 +28,7 @@ export function buildHistoryCsv({ history, filters, t, formatter }) {
     { direction: 'both', key: 'value' },
   ].filter((column) => direction === 'both' || direction === column.direction)
   const header = [
-    t(`terms.periodType.${granularity}`),
+    t(`terms.periodColumn.${granularity}`),
     ...valueColumns.map((column) =>
       t('history.csv.value', {
         metric: t(`terms.metric.${metric}`),

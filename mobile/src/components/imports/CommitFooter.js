@@ -5,6 +5,8 @@ import { commitImportBatch } from '@/api/imports'
 import { Button, ErrorNotice, Notice, useToast } from '@/components/common'
 import { useZoneMutation } from '@/hooks/useZoneMutation'
 
+import { ImportProgress } from './ImportProgress'
+
 // The server answers `not_found` once it has removed an expired preview.
 const EXPIRY_ERROR_CODES = ['preview_expired', 'not_found']
 
@@ -30,13 +32,15 @@ export function CommitFooter({ preview, onRepeatUpload }) {
     )
   }
 
-  const labelKey = commit.isPending ? 'imports.committing' : 'imports.commit'
+  const countOptions = { count: preview.rowsOk, context: preview.type }
+  if (commit.isPending) {
+    return <ImportProgress activeStep="commit" message={t('imports.committing', countOptions)} />
+  }
   return (
     <>
       <ErrorNotice error={commit.error} />
       <Button
-        label={t(labelKey, { count: preview.rowsOk, context: preview.type })}
-        loading={commit.isPending}
+        label={t('imports.commit', countOptions)}
         disabled={commit.isDisabled || preview.rowsOk === 0}
         onPress={() =>
           commit.mutate({ batchId: preview.id }, { onSuccess: () => router.dismissTo('/imports') })

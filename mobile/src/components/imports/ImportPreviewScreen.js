@@ -3,11 +3,12 @@ import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { getErrorMessage } from '@/api/errors'
-import { Button, EmptyState, ProgressBar, Screen } from '@/components/common'
+import { EmptyState, Screen } from '@/components/common'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { setImportDraft, useImportDraftStore } from '@/stores/importDraftStore'
 
 import { CommitFooter } from './CommitFooter'
+import { ImportProgress } from './ImportProgress'
 import { LeadingRowsCard } from './LeadingRowsCard'
 import { PickedFileCard } from './PickedFileCard'
 import { PreviewResult } from './PreviewResult'
@@ -17,16 +18,9 @@ const INVALID_FILE_STATUS = 422
 
 function UploadProgress({ fraction }) {
   const { t } = useTranslation()
-  const label =
-    fraction < 1
-      ? t('imports.uploading', { percent: Math.floor(fraction * 100) })
-      : t('imports.checking')
-  return (
-    <>
-      <ProgressBar fraction={fraction} label={label} />
-      <Button label={label} loading />
-    </>
-  )
+  if (fraction >= 1) return <ImportProgress activeStep="check" message={t('imports.checking')} />
+  const message = t('imports.uploading', { percent: Math.floor(fraction * 100) })
+  return <ImportProgress activeStep="upload" message={message} />
 }
 
 function UploadError({ error, onRetry }) {

@@ -86,6 +86,16 @@ describe('with the stand-in', () => {
     expect(await screen.findByRole('button', { name: 'Commit 0 rows' })).toBeDisabled()
   })
 
+  test('progress replaces the button during a commit', async () => {
+    const { api } = await previewFile()
+    api.delay(COMMIT_ROUTE, 60_000)
+
+    await pressButton('Commit 1 row')
+
+    expect(await screen.findByRole('progressbar', { name: 'Importing 1 row…' })).toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: 'Commit 1 row' })).not.toBeOnTheScreen()
+  })
+
   test('a failed commit can be repeated', async () => {
     const { api } = await previewFile()
     api.refuse(COMMIT_ROUTE, { status: 503, code: 'database_unavailable' })

@@ -11,7 +11,7 @@ import { seriesColors } from '@/theme'
 
 import { formatHour } from './hourFormat'
 
-const CHART_HEIGHTS = { shortWindow: 136, phone: 170, tablet: 300 }
+const CHART_HEIGHTS = { shortWindow: 132, phone: 170, tablet: 300 }
 
 /** Exports are stacked on imports, so the upper line is comparable with the previous day's total. */
 function buildSeries(isToday, t) {

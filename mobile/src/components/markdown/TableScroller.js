@@ -16,7 +16,7 @@ export function TableScroller({ columnCount, children }) {
     <Stack gap={spacing.xs} onLayout={handleLayout}>
       {width > viewport.width && (
         <Text variant="caption" align="right">
-          {t('policies.wideTableHint')}
+          {t('ui.wideTableHint')}
         </Text>
       )}
       <ScrollView horizontal contentContainerStyle={{ width }}>

@@ -1,15 +1,14 @@
-import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import { getErrorMessage } from '@/api/errors'
 import { EmptyState, Notice } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
-import { usePermissions } from '@/hooks/usePermissions'
+import { useImportAction } from '@/hooks/useImportAction'
 
 export function GenerationError({ error }) {
   const { t } = useTranslation()
   const { formatPeriod } = useFormatter()
-  const { canManageZone } = usePermissions()
+  const importAction = useImportAction()
 
   if (error.code !== 'no_data_for_period') {
     return (
@@ -24,13 +23,7 @@ export function GenerationError({ error }) {
       tone="amber"
       title={getErrorMessage(error, t)}
       message={t('reports.noDataDetail', { period: formatPeriod(error.details.periodKey) })}
-      action={
-        canManageZone && {
-          label: t('navigation.imports'),
-          variant: 'secondary',
-          onPress: () => router.navigate('/imports'),
-        }
-      }
+      action={importAction}
     />
   )
 }

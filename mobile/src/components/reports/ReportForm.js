@@ -37,7 +37,7 @@ function ReportFormCard({ periods, generation }) {
         value={periodType}
         onChange={(value) => updateChoices({ periodType: value })}
       />
-      <FilterBar isWrapping>
+      <FilterBar>
         <FilterPill
           label={t('terms.filter.period')}
           options={periodKeys.map((key) => ({ value: key, label: formatPeriod(key) }))}
