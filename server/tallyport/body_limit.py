@@ -27,16 +27,16 @@ class BodyLimitMiddleware:
 
         async def receive_within_limit() -> Message:
             nonlocal received_bytes
-            check_body_size(declared_bytes)
+            _check_body_size(declared_bytes)
             message = await receive()
             received_bytes += len(message.get("body", b""))
-            check_body_size(received_bytes)
+            _check_body_size(received_bytes)
             return message
 
         await self.app(scope, receive_within_limit, send)
 
 
-def check_body_size(byte_count: int) -> None:
+def _check_body_size(byte_count: int) -> None:
     if byte_count > MAX_BODY_BYTES:
         raise HTTPException(
             HTTPStatus.REQUEST_ENTITY_TOO_LARGE,

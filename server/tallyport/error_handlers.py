@@ -32,17 +32,17 @@ ERROR_CLASS_BY_STATUS: dict[int, type[ApiError]] = {
 }
 
 
-def add_error_code_enum(schema: JsonDict) -> None:
+def _add_error_code_enum(schema: JsonDict) -> None:
     schema["enum"] = [*list_error_codes()]
 
 
 class ErrorResponse(ApiModel):
-    code: str = Field(json_schema_extra=add_error_code_enum)
+    code: str = Field(json_schema_extra=_add_error_code_enum)
     message: str
     details: dict[str, object]
 
 
-def build_error_response(error: ApiError) -> JSONResponse:
+def _build_error_response(error: ApiError) -> JSONResponse:
     body = ErrorResponse(code=error.code, message=error.message, details=error.details)
     return JSONResponse(body.model_dump(mode="json"), status_code=error.status_code)
 
@@ -50,7 +50,7 @@ def build_error_response(error: ApiError) -> JSONResponse:
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
-        return build_error_response(error)
+        return _build_error_response(error)
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(
@@ -59,20 +59,20 @@ def add_error_handlers(app: FastAPI) -> None:
         # The rejected values are omitted: they may be passwords or tokens.
         causes = {".".join(map(str, item["loc"])): item["msg"] for item in error.errors()}
         message = "; ".join(f"{field}: {cause}" for field, cause in causes.items())
-        return build_error_response(InvalidRequestError(message, {"fields": causes}))
+        return _build_error_response(InvalidRequestError(message, {"fields": causes}))
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
         error_class = ERROR_CLASS_BY_STATUS.get(error.status_code, InvalidRequestError)
-        return build_error_response(error_class(error.detail))
+        return _build_error_response(error_class(error.detail))
 
     # COPY runs on the driver's connection, so SQLAlchemy does not wrap its errors.
     @app.exception_handler(psycopg.OperationalError)
     @app.exception_handler(OperationalError)
     async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
         logger.error("Database operation failed: %s", error)
-        return build_error_response(DatabaseUnavailableError("The database is unavailable"))
+        return _build_error_response(DatabaseUnavailableError("The database is unavailable"))
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
-        return build_error_response(ApiError("Internal server error"))
+        return _build_error_response(ApiError("Internal server error"))

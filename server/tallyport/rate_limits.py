@@ -43,7 +43,7 @@ class RateLimit:
             )
 
     def record_event(self, session: Session, *, subject: str, now: datetime) -> None:
-        delete_expired_events(session, now=now)
+        _delete_expired_events(session, now=now)
         session.add(RateLimitEvent(key=self._build_key(subject), expires_at=now + self.window))
 
     def consume_quota(self, session: Session, *, subject: str, now: datetime) -> None:
@@ -54,7 +54,7 @@ class RateLimit:
         return f"{self.name}:{subject}"
 
 
-def delete_expired_events(session: Session, *, now: datetime) -> None:
+def _delete_expired_events(session: Session, *, now: datetime) -> None:
     expired_ids = (
         select(RateLimitEvent.id)
         .where(RateLimitEvent.expires_at <= now)

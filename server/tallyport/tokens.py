@@ -27,16 +27,16 @@ def create_access_token(
     claims = {"sub": str(user_id), "aud": "access", "exp": now + ACCESS_TOKEN_LIFETIME}
     if code_verified_at:
         claims["code_verified_at"] = code_verified_at.isoformat()
-    return jwt.encode(claims, load_signing_key(secret), ALGORITHM)
+    return jwt.encode(claims, _load_signing_key(secret), ALGORITHM)
 
 
 def create_refresh_token(*, login_session_id: UUID, secret: str, expires_at: datetime) -> str:
     claims = {"sid": str(login_session_id), "aud": "refresh", "exp": expires_at}
-    return jwt.encode(claims, load_signing_key(secret), ALGORITHM)
+    return jwt.encode(claims, _load_signing_key(secret), ALGORITHM)
 
 
 def decode_access_token(token: str, *, secret: str, now: datetime) -> AccessClaims:
-    claims = decode_token(token, audience="access", secret=secret, now=now)
+    claims = _decode_token(token, audience="access", secret=secret, now=now)
     verified_at = claims.get("code_verified_at")
     return AccessClaims(
         user_id=UUID(claims["sub"]),
@@ -46,15 +46,15 @@ def decode_access_token(token: str, *, secret: str, now: datetime) -> AccessClai
 
 def decode_refresh_token(token: str, *, secret: str, now: datetime) -> UUID:
     """Return the login session ID of a valid refresh token."""
-    return UUID(decode_token(token, audience="refresh", secret=secret, now=now)["sid"])
+    return UUID(_decode_token(token, audience="refresh", secret=secret, now=now)["sid"])
 
 
-def decode_token(token: str, *, audience: str, secret: str, now: datetime) -> dict[str, Any]:
+def _decode_token(token: str, *, audience: str, secret: str, now: datetime) -> dict[str, Any]:
     try:
         # Expiry is checked below against the injected clock.
         claims = jwt.decode(
             token,
-            load_signing_key(secret),
+            _load_signing_key(secret),
             [ALGORITHM],
             audience=audience,
             options={"verify_exp": False},
@@ -66,5 +66,5 @@ def decode_token(token: str, *, audience: str, secret: str, now: datetime) -> di
     return claims
 
 
-def load_signing_key(secret: str) -> jwt.Key:
+def _load_signing_key(secret: str) -> jwt.Key:
     return jwt.Key.load(secret, ALGORITHM)

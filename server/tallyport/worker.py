@@ -25,7 +25,7 @@ RECONNECT_DELAY_SECONDS = 1
 RECONNECT_ATTEMPT_COUNT = 30
 
 
-def build_redis_settings(redis_url: str) -> RedisSettings:
+def _build_redis_settings(redis_url: str) -> RedisSettings:
     """Return settings that outlast a restart of Redis. After a longer outage the worker exits."""
     return replace(
         RedisSettings.from_dsn(redis_url),
@@ -48,7 +48,7 @@ def create_worker(settings: WorkerSettings) -> Worker:
 
     return Worker(
         functions=[func(run_forecast_in_thread, name=FORECAST_JOB_NAME)],
-        redis_settings=build_redis_settings(settings.redis_url),
+        redis_settings=_build_redis_settings(settings.redis_url),
         max_jobs=MAX_ACCEPTED_JOBS,
         keep_result=0,
     )

@@ -48,7 +48,7 @@ def issue_code(session: Session, *, email: str, settings: ApiSettings, now: date
     if not current_statuses and not is_allowlisted(email, settings=settings):
         return None
     code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
-    code_hash = hash_code(code, email=email, settings=settings)
+    code_hash = _hash_code(code, email=email, settings=settings)
     expires_at = now + timedelta(minutes=CODE_LIFETIME_MINUTES)
     session.exec(delete(OneTimeCode).filter_by(email=email))
     session.add(OneTimeCode(email=email, code_hash=code_hash, expires_at=expires_at))
@@ -69,7 +69,7 @@ def consume_code(
     """Delete the code if it is valid; otherwise count the attempt and raise."""
     stored = session.get(OneTimeCode, credentials.email, with_for_update=True)
     if stored and stored.expires_at > now and stored.failed_attempt_count < MAX_CODE_ATTEMPTS:
-        code_hash = hash_code(credentials.code, email=credentials.email, settings=settings)
+        code_hash = _hash_code(credentials.code, email=credentials.email, settings=settings)
         if hmac.compare_digest(code_hash, stored.code_hash):
             session.delete(stored)
             return
@@ -77,7 +77,7 @@ def consume_code(
     raise InvalidCodeError(f"code is wrong, expired, used, or past {MAX_CODE_ATTEMPTS} attempts")
 
 
-def hash_code(code: str, *, email: str, settings: ApiSettings) -> str:
+def _hash_code(code: str, *, email: str, settings: ApiSettings) -> str:
     """Return a keyed hash: an unkeyed hash of six digits could be reversed by enumeration."""
     key = settings.jwt_secret.get_secret_value().encode()
     return hmac.new(key, f"{email}:{code}".encode(), "sha256").hexdigest()

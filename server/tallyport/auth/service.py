@@ -34,7 +34,7 @@ CODE_VERIFICATION_LIFETIME = timedelta(minutes=10)
 def sign_in_with_password(
     session: Session, *, credentials: PasswordCredentials, settings: ApiSettings, now: datetime
 ) -> LoginSession:
-    user = lock_user(session, email=credentials.email)
+    user = _lock_user(session, email=credentials.email)
     is_correct = verify_password(
         session,
         email=credentials.email,
@@ -44,7 +44,7 @@ def sign_in_with_password(
     )
     if user is None or not is_correct:
         raise InvalidCredentialsError("email or password is wrong")
-    authorize_sign_in(session, user=user, settings=settings)
+    _authorize_sign_in(session, user=user, settings=settings)
     return create_login_session(session, user_id=user.id, now=now)
 
 
@@ -52,11 +52,11 @@ def sign_in_with_code(
     session: Session, *, credentials: CodeCredentials, settings: ApiSettings, now: datetime
 ) -> LoginSession:
     consume_code(session, credentials=credentials, settings=settings, now=now)
-    user = lock_user(session, email=credentials.email)
+    user = _lock_user(session, email=credentials.email)
     if user is None:
         user = User(email=credentials.email, created_at=now)
         session.add(user)
-    authorize_sign_in(session, user=user, settings=settings)
+    _authorize_sign_in(session, user=user, settings=settings)
     return create_login_session(session, user_id=user.id, now=now, code_verified_at=now)
 
 
@@ -68,7 +68,7 @@ def sign_in_with_refresh_token(
     )
     user = session.get_one(User, login_session.user_id)
     activate_invitations(session, user=user)
-    check_not_removed(session, user=user)
+    _check_not_removed(session, user=user)
     return login_session
 
 
@@ -81,9 +81,9 @@ def change_password(
     now: datetime,
 ) -> LoginSession:
     """Set the password, and replace all of the user's login sessions with a new one."""
-    lock_user(session, email=user.email)
+    _lock_user(session, email=user.email)
     if change.current_password:
-        check_current_password(session, user=user, password=change.current_password, now=now)
+        _check_current_password(session, user=user, password=change.current_password, now=now)
     elif code_verified_at is None or now - code_verified_at > CODE_VERIFICATION_LIFETIME:
         raise VerificationRequiredError(
             f"currentPassword or a code verified within {CODE_VERIFICATION_LIFETIME} is required"
@@ -103,25 +103,25 @@ def get_profile(session: Session, *, user: User, settings: ApiSettings) -> Profi
     )
 
 
-def lock_user(session: Session, *, email: str) -> User | None:
+def _lock_user(session: Session, *, email: str) -> User | None:
     """Return the locked user, so that no sign-in overlaps a password change and outlives it."""
     query = select(User).where(User.email == email).with_for_update(key_share=True)
     return session.exec(query.execution_options(populate_existing=True)).first()
 
 
-def authorize_sign_in(session: Session, *, user: User, settings: ApiSettings) -> None:
+def _authorize_sign_in(session: Session, *, user: User, settings: ApiSettings) -> None:
     """Activate invitations, and refuse a removed member unless they may create a zone."""
     activate_invitations(session, user=user)
     if not is_allowlisted(user.email, settings=settings):
-        check_not_removed(session, user=user)
+        _check_not_removed(session, user=user)
 
 
-def check_not_removed(session: Session, *, user: User) -> None:
+def _check_not_removed(session: Session, *, user: User) -> None:
     if get_membership_statuses(session, email=user.email) == {MemberStatus.REMOVED}:
         raise MembershipRemovedError("The user has a removed membership and no active one")
 
 
-def check_current_password(session: Session, *, user: User, password: str, now: datetime) -> None:
+def _check_current_password(session: Session, *, user: User, password: str, now: datetime) -> None:
     if not verify_password(
         session, email=user.email, password=password, password_hash=user.password_hash, now=now
     ):

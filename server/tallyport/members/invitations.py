@@ -49,9 +49,9 @@ def invite_member(
     mail_sender: MailSender,
     now: datetime,
 ) -> Member:
-    consume_invitation_quota(session, inviter=inviter, email=invitation.email, now=now)
-    member = save_invitation(session, zone_id=inviter.zone_id, invitation=invitation)
-    mail_invitation(
+    _consume_invitation_quota(session, inviter=inviter, email=invitation.email, now=now)
+    member = _save_invitation(session, zone_id=inviter.zone_id, invitation=invitation)
+    _mail_invitation(
         session,
         inviter=inviter,
         member=member,
@@ -73,13 +73,13 @@ def resend_invitation(
     member = get_member(session, zone_id=inviter.zone_id, member_id=member_id)
     if member.status != MemberStatus.INVITED:
         raise InvitationNotPendingError(f"Member id={member_id} has status={member.status}")
-    consume_invitation_quota(session, inviter=inviter, email=member.email, now=now)
-    mail_invitation(
+    _consume_invitation_quota(session, inviter=inviter, email=member.email, now=now)
+    _mail_invitation(
         session, inviter=inviter, member=member, language=language, mail_sender=mail_sender
     )
 
 
-def save_invitation(session: Session, *, zone_id: UUID, invitation: Invitation) -> Member:
+def _save_invitation(session: Session, *, zone_id: UUID, invitation: Invitation) -> Member:
     """Add a new address to the zone, or reuse the row of a removed one."""
     changes = {"role": invitation.role, "status": MemberStatus.INVITED}
     member = session.scalar(
@@ -97,14 +97,14 @@ def save_invitation(session: Session, *, zone_id: UUID, invitation: Invitation) 
     return member
 
 
-def consume_invitation_quota(
+def _consume_invitation_quota(
     session: Session, *, inviter: Member, email: str, now: datetime
 ) -> None:
     INVITER_LIMIT.consume_quota(session, subject=inviter.email, now=now)
     RECIPIENT_LIMIT.consume_quota(session, subject=f"{inviter.zone_id}:{email}", now=now)
 
 
-def mail_invitation(
+def _mail_invitation(
     session: Session,
     *,
     inviter: Member,

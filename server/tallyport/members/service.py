@@ -37,22 +37,22 @@ def get_member(session: Session, *, zone_id: UUID, member_id: UUID) -> Member:
 
 
 def change_member_role(session: Session, *, steward: Member, member_id: UUID, role: Role) -> Member:
-    steward_ids = lock_stewards(session, steward=steward)
+    steward_ids = _lock_stewards(session, steward=steward)
     member = get_member(session, zone_id=steward.zone_id, member_id=member_id)
     if role != Role.STEWARD:
-        check_steward_remains(steward_ids, member_id=member_id)
+        _check_steward_remains(steward_ids, member_id=member_id)
     member.role = role
     return member
 
 
 def remove_member(session: Session, *, steward: Member, member_id: UUID) -> None:
-    steward_ids = lock_stewards(session, steward=steward)
+    steward_ids = _lock_stewards(session, steward=steward)
     member = get_member(session, zone_id=steward.zone_id, member_id=member_id)
-    check_steward_remains(steward_ids, member_id=member_id)
+    _check_steward_remains(steward_ids, member_id=member_id)
     member.status = MemberStatus.REMOVED
 
 
-def lock_stewards(session: Session, *, steward: Member) -> set[UUID]:
+def _lock_stewards(session: Session, *, steward: Member) -> set[UUID]:
     """Lock the zone and return the IDs of its active stewards, which must include `steward`."""
     lock_zone(session, zone_id=steward.zone_id)
     active_stewards = select(Member.id).filter_by(
@@ -64,6 +64,6 @@ def lock_stewards(session: Session, *, steward: Member) -> set[UUID]:
     return steward_ids
 
 
-def check_steward_remains(steward_ids: set[UUID], *, member_id: UUID) -> None:
+def _check_steward_remains(steward_ids: set[UUID], *, member_id: UUID) -> None:
     if steward_ids == {member_id}:
         raise LastStewardError(f"Member id={member_id} is the zone's only active steward")

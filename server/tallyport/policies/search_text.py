@@ -56,10 +56,10 @@ def parse_search_terms(keyword: str) -> list[list[str]]:
             f"keyword has {len(words)} words; the limit is {MAX_SEARCH_WORD_COUNT}",
             {"maxWordCount": MAX_SEARCH_WORD_COUNT},
         )
-    return [list(dict.fromkeys([expand_abbreviations(word), word])) for word in words]
+    return [list(dict.fromkeys([_expand_abbreviations(word), word])) for word in words]
 
 
-def expand_abbreviations(word: str) -> str:
+def _expand_abbreviations(word: str) -> str:
     for abbreviation, full_form in FULL_FORM_BY_ABBREVIATION.items():
         word = word.replace(abbreviation, full_form)
     return word

@@ -42,7 +42,7 @@ def update_policy(
     session: Session, *, editor: Member, policy_id: UUID, update: PolicyUpdate, now: datetime
 ) -> Policy:
     policy = get_policy(session, zone_id=editor.zone_id, policy_id=policy_id, for_update=True)
-    check_edit_conflict(policy, base_version=update.version, editor=editor)
+    _check_edit_conflict(policy, base_version=update.version, editor=editor)
     policy.sqlmodel_update(update.model_dump(by_alias=False, exclude={"version"}))
     policy.version += 1
     policy.updated_by = editor.email
@@ -51,7 +51,7 @@ def update_policy(
     return policy
 
 
-def check_edit_conflict(policy: Policy, *, base_version: int | None, editor: Member) -> None:
+def _check_edit_conflict(policy: Policy, *, base_version: int | None, editor: Member) -> None:
     """Without `base_version`, only the original text or the editor's own edit may be replaced."""
     if base_version is None:
         has_conflict = policy.version > 1 and policy.updated_by != editor.email

@@ -27,10 +27,10 @@ def get_snippets(
             col(PolicySearchEntry.policy_id).in_(policy_ids)
         )
     )
-    return {policy_id: build_snippet(body, match_index) for policy_id, body, match_index in rows}
+    return {policy_id: _build_snippet(body, match_index) for policy_id, body, match_index in rows}
 
 
-def build_snippet(body: str, match_index: int | None) -> str:
+def _build_snippet(body: str, match_index: int | None) -> str:
     """Return the text around `match_index`, or the start of `body` if no match lies in it."""
     if match_index is not None and LEADING_CONTEXT_LENGTH < match_index < len(body):
         leading_context = body[match_index - LEADING_CONTEXT_LENGTH : match_index]

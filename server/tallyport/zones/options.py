@@ -39,14 +39,14 @@ def list_time_zones(now: datetime) -> list[TimeZoneOption]:
     return [
         TimeZoneOption(
             id=zone_id,
-            names={language: format_time_zone_name(zone_id, language) for language in Language},
+            names={language: _format_time_zone_name(zone_id, language) for language in Language},
             utc_offset=format_datetime(now, "xxx", ZoneInfo(zone_id), Language.ENGLISH),
         )
         for zone_id in sorted([*city_zone_ids, UTC_ID])
     ]
 
 
-def format_time_zone_name(zone_id: str, language: Language) -> str:
+def _format_time_zone_name(zone_id: str, language: Language) -> str:
     if zone_id == UTC_ID:
         return UTC_ID
     city = get_timezone_location(zone_id, locale=language, return_city=True)

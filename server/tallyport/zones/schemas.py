@@ -15,32 +15,32 @@ CURRENCY_CODE_LENGTH = 3
 TIME_ZONE_IDS = available_timezones() - {"localtime", "Factory"}
 
 
-def validate_currency(code: str) -> str:
+def _validate_currency(code: str) -> str:
     if not is_currency(code.upper()):
         raise ValueError("must be an ISO 4217 currency code, such as CNY")
     return code.upper()
 
 
-def validate_time_zone(time_zone: str) -> str:
+def _validate_time_zone(time_zone: str) -> str:
     if time_zone not in TIME_ZONE_IDS:
         raise ValueError("must be an IANA time zone, such as Asia/Shanghai")
     return time_zone
 
 
-def normalize_sources(sources: list[Source]) -> list[Source]:
+def _normalize_sources(sources: list[Source]) -> list[Source]:
     return [source for source in Source if source in sources]
 
 
 ZoneName = Annotated[InputText, Field(min_length=1, max_length=MAX_ZONE_NAME_LENGTH)]
 TaxRateNote = Annotated[InputText, Field(max_length=MAX_TAX_RATE_NOTE_LENGTH)]
 CurrencyCode = Annotated[
-    InputText, Field(max_length=CURRENCY_CODE_LENGTH), AfterValidator(validate_currency)
+    InputText, Field(max_length=CURRENCY_CODE_LENGTH), AfterValidator(_validate_currency)
 ]
 TimeZoneId = Annotated[
-    InputText, Field(max_length=MAX_TIME_ZONE_LENGTH), AfterValidator(validate_time_zone)
+    InputText, Field(max_length=MAX_TIME_ZONE_LENGTH), AfterValidator(_validate_time_zone)
 ]
 CountedSources = Annotated[
-    list[Source], Field(min_length=1, max_length=len(Source)), AfterValidator(normalize_sources)
+    list[Source], Field(min_length=1, max_length=len(Source)), AfterValidator(_normalize_sources)
 ]
 
 

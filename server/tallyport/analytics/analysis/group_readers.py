@@ -59,7 +59,7 @@ def read_groups(
     return groups
 
 
-def get_bucket_type(period: Period) -> PeriodType:
+def _get_bucket_type(period: Period) -> PeriodType:
     return PeriodType.DAY if period.type == PeriodType.MONTH else PeriodType.MONTH
 
 
@@ -67,7 +67,7 @@ def read_buckets(
     session: Session, *, selection: Selection, period: Period, today: date
 ) -> list[PeriodFigures]:
     """Return the figures of each day of a month, or each month of a quarter or year."""
-    bucket_type = get_bucket_type(period)
+    bucket_type = _get_bucket_type(period)
     return read_period_figures(
         session,
         selection=replace(selection, trade_records_only=bucket_type == PeriodType.DAY),

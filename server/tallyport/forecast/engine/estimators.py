@@ -30,23 +30,23 @@ class Estimator:
     predict: Callable[[TrainingData], FloatArray]
 
 
-def predict_with_gaussian_process(data: TrainingData) -> FloatArray:
+def _predict_with_gaussian_process(data: TrainingData) -> FloatArray:
     return data.process.forecast.mean
 
 
-def predict_with_exponential_smoothing(data: TrainingData) -> FloatArray:
+def _predict_with_exponential_smoothing(data: TrainingData) -> FloatArray:
     """Use the Theta method: exponential smoothing with drift, on seasonally adjusted values."""
     model = ThetaModel(data.process.values, period=12, method="additive", use_test=False)
     return np.asarray(model.fit().forecast(HORIZON_MONTHS))
 
 
-def predict_with_neural_network(data: TrainingData) -> FloatArray:
+def _predict_with_neural_network(data: TrainingData) -> FloatArray:
     # The low iteration limit is early stopping: the training rows overlap heavily.
     network = MLPRegressor(hidden_layer_sizes=(16, 16, 8), alpha=1.0, max_iter=50, random_state=0)
     return correct_forecast(network, data.process, data.economic_factors)
 
 
-def predict_with_gradient_boosting(data: TrainingData) -> FloatArray:
+def _predict_with_gradient_boosting(data: TrainingData) -> FloatArray:
     booster = GradientBoostingRegressor(
         n_estimators=50, learning_rate=0.03, max_depth=2, min_samples_leaf=30, random_state=0
     )
@@ -54,8 +54,8 @@ def predict_with_gradient_boosting(data: TrainingData) -> FloatArray:
 
 
 ESTIMATORS = (
-    Estimator(EstimatorName.GAUSSIAN_PROCESS, 0.65, predict_with_gaussian_process),
-    Estimator(EstimatorName.EXPONENTIAL_SMOOTHING, 0.10, predict_with_exponential_smoothing),
-    Estimator(EstimatorName.NEURAL_NETWORK, 0.15, predict_with_neural_network),
-    Estimator(EstimatorName.GRADIENT_BOOSTING, 0.10, predict_with_gradient_boosting),
+    Estimator(EstimatorName.GAUSSIAN_PROCESS, 0.65, _predict_with_gaussian_process),
+    Estimator(EstimatorName.EXPONENTIAL_SMOOTHING, 0.10, _predict_with_exponential_smoothing),
+    Estimator(EstimatorName.NEURAL_NETWORK, 0.15, _predict_with_neural_network),
+    Estimator(EstimatorName.GRADIENT_BOOSTING, 0.10, _predict_with_gradient_boosting),
 )
