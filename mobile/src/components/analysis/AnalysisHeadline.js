@@ -7,6 +7,7 @@ export function AnalysisHeadline({ analysis, filters }) {
   const { t } = useTranslation()
   const { formatPeriod } = useFormatter()
   const { metric, periodKey, previousPeriodKey, isRunning } = analysis
+  const isToDate = isRunning && !filters.compareWholePeriod
 
   return (
     <HeadlineFigure
@@ -17,11 +18,9 @@ export function AnalysisHeadline({ analysis, filters }) {
       metric={metric}
       value={analysis.total}
       changePercent={analysis.previous?.changePercent ?? null}
-      changeCaption={
-        isRunning && !filters.compareWholePeriod
-          ? t('analysis.changeOnSameDays')
-          : t('analysis.changeOn', { period: formatPeriod(previousPeriodKey) })
-      }
+      changeCaption={t(isToDate ? 'analysis.changeOnSameDays' : 'analysis.changeOn', {
+        period: formatPeriod(previousPeriodKey),
+      })}
     />
   )
 }

@@ -12,13 +12,20 @@ export function Row({ gap = spacing.sm, isSpread, isWrapping, style, ...viewProp
   return <View {...viewProps} style={[styles.row, gapStyle, isSpread && styles.spread, style]} />
 }
 
-/** Places `left` and `right` side by side on a tablet and stacks them on a phone. */
-export function Columns({ left, right, leftFlex = 1, rightFlex = 1, isFullHeight = false }) {
-  const isTablet = useIsTablet()
+/** Places `left` and `right` side by side on a tablet and stacks them on a phone, or if `isStacked`. */
+export function Columns({
+  left,
+  right,
+  leftFlex = 1,
+  rightFlex = 1,
+  isFullHeight = false,
+  isStacked = false,
+}) {
+  const isSideBySide = useIsTablet() && !isStacked
   return (
-    <Stack style={[isTablet && styles.columns, isFullHeight && styles.fullHeight]}>
-      <Stack style={isTablet && { flex: leftFlex }}>{left}</Stack>
-      <Stack style={isTablet && [{ flex: rightFlex }, isFullHeight && styles.rightPane]}>
+    <Stack style={[isSideBySide && styles.columns, isFullHeight && styles.fullHeight]}>
+      <Stack style={isSideBySide && { flex: leftFlex }}>{left}</Stack>
+      <Stack style={isSideBySide && [{ flex: rightFlex }, isFullHeight && styles.rightPane]}>
         {right}
       </Stack>
     </Stack>

@@ -12,12 +12,10 @@ import { Touchable } from './Touchable'
 
 const FLEX_ALIGNMENTS = { left: 'flex-start', center: 'center', right: 'flex-end' }
 
-// Below this window width, divided by the font scale, a column is too narrow for a filled badge.
-const FILLED_BADGE_MIN_WIDTH = 380
-
-export function ChangeCell({ percent }) {
+/** A filled badge needs `minWindowWidth`, times the font scale. Below that, the change is plain. */
+export function ChangeCell({ percent, minWindowWidth = 380 }) {
   const { width, fontScale } = useWindowDimensions()
-  const isPlain = width / fontScale < FILLED_BADGE_MIN_WIDTH
+  const isPlain = width < minWindowWidth * fontScale
   return <ChangeBadge percent={percent} isPlain={isPlain} style={styles.plainChange} />
 }
 

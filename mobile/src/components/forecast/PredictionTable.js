@@ -7,6 +7,7 @@ import { useShareCsv } from '@/hooks/useShareCsv'
 import { spacing } from '@/theme'
 
 const MIN_TABLE_WIDTH = 320
+const FILLED_BADGE_WINDOW_WIDTH = 1000
 
 function buildColumns(t) {
   return [
@@ -56,7 +57,9 @@ export function PredictionTable({ forecast }) {
       lower: formatValue(point.lower),
       predicted: formatValue(point.predicted),
       upper: formatValue(point.upper),
-      changePercent: <ChangeCell percent={point.changePercent} />,
+      changePercent: (
+        <ChangeCell percent={point.changePercent} minWindowWidth={FILLED_BADGE_WINDOW_WIDTH} />
+      ),
     },
   }))
 

@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
 
 import { getLiveSummary } from '@/api/live'
 import { Columns, Notice, QueryState, Screen, TileGrid } from '@/components/common'
@@ -14,6 +15,7 @@ import { SourcesCard } from './SourcesCard'
 
 function DayFigures({ summary, isToday, isStale }) {
   const [metric, setMetric] = useState('goodsValue')
+  const { width, height } = useWindowDimensions()
   return (
     <>
       <TileGrid>
@@ -28,6 +30,7 @@ function DayFigures({ summary, isToday, isStale }) {
         ))}
       </TileGrid>
       <Columns
+        isStacked={height > width}
         leftFlex={3}
         rightFlex={2}
         left={<HourlyChartCard summary={summary} metric={metric} isToday={isToday} />}

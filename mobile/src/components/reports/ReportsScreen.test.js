@@ -46,7 +46,7 @@ test('a past report is listed with its version, date, author and data change', a
   await renderReports({ report: { hasDataChanged: true } })
 
   expect(await screen.findByRole('button', { name: /Mar 2026 report/ })).toHaveTextContent(
-    /Version 1 · 2 Apr 2026 09:00steward@example\.comData changed since/,
+    /Version 1 · 2 Apr 2026 09:00steward@example\.comData has changed/,
   )
 })
 
