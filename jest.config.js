@@ -37,6 +37,8 @@ function createProject(platform, testMatch) {
 module.exports = {
   globalSetup: '<rootDir>/dev/testing/globalSetup.js',
   globalTeardown: '<rootDir>/dev/testing/globalTeardown.js',
+  // The default leaves one core idle, which doubles the time on a two-core machine.
+  maxWorkers: 2,
   // The first test of a file also compiles the app.
   testTimeout: 180_000,
   projects: [
