@@ -43,7 +43,7 @@ test('shows the tiles, zone layout, trend and top categories from one request', 
     /¥2,400▲ 8.4%Import 1,800Export 600/,
   )
   expect(screen.getByText('Bonded warehouse')).toBeOnTheScreen()
-  expect(screen.getByLabelText('Goods value · Last 30 days')).toBeOnTheScreen()
+  expect(screen.getByLabelText('Goods value, CNY · Last 30 days')).toBeOnTheScreen()
   expect(screen.getByText('¥3,600')).toBeOnTheScreen()
   expect(app.getRequests(ROUTE)).toHaveLength(1)
 })

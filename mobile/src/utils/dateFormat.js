@@ -12,12 +12,14 @@ const PATTERNS = {
     short: { day: 'd MMM', month: 'MMM', quarter: 'QQQ', year: 'y' },
     weekday: { day: 'EEE d MMM y' },
     dayOfMonth: { day: 'd' },
+    tableRow: { day: 'd MMM', month: 'MMM y', year: 'y' },
   },
   zh: {
     long: { day: 'y年M月d日', month: 'y年M月', quarter: 'y年QQQQ', year: 'y年' },
     short: { day: 'M月d日', month: 'M月', quarter: 'QQQQ', year: 'y' },
     weekday: { day: 'y年M月d日 EEE' },
     dayOfMonth: { day: 'd日' },
+    tableRow: { day: 'MM-dd', month: 'y-MM', year: 'y年' },
   },
 }
 

@@ -28,6 +28,7 @@ export function createFormatter(locale) {
     formatDateTime: (timestamp) => dateFormat.formatDateTime(timestamp, language),
     formatPeriod: (periodKey) => dateFormat.formatPeriod(periodKey, language),
     formatShortPeriod: (periodKey) => dateFormat.formatPeriod(periodKey, language, 'short'),
+    formatRowPeriod: (periodKey) => dateFormat.formatPeriod(periodKey, language, 'tableRow'),
     formatPeriodRange: formatRange,
   }
 }

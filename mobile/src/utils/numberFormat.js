@@ -4,6 +4,7 @@ export const MISSING_VALUE_TEXT = '—'
 
 const COMPACT_THRESHOLD = 100_000
 const INTEGER_THRESHOLD = 1000
+const MAX_COMPACT_FRACTION_DIGITS = 2
 const MONEY_METRICS = ['goodsValue', 'taxPaid']
 const CURRENCY_SYMBOLS = { CNY: '¥', USD: '$', EUR: '€', GBP: '£', HKD: 'HK$', JPY: 'JP¥' }
 const CHINESE_CURRENCY_NAMES = {
@@ -82,8 +83,10 @@ export function formatCompactNumber(value, language) {
   if (magnitude.lt(INTEGER_THRESHOLD)) return formatAmount(value)
   if (magnitude.round().lt(COMPACT_THRESHOLD)) return formatNumber(value, 0)
   const { significantDigits, keepsTrailingZeros } = CONVENTIONS[language]
+  const maxDigitCount =
+    magnitude.div(findScale(magnitude, language).divisor).e + 1 + MAX_COMPACT_FRACTION_DIGITS
   // Rounding precedes the choice of scale, so 99,999,999 becomes 1亿 rather than 10,000万.
-  const rounded = Big(value).prec(significantDigits)
+  const rounded = Big(value).prec(Math.min(significantDigits, maxDigitCount))
   if (!keepsTrailingZeros) return formatScaledNumber(rounded, language)
   const { divisor, suffix } = findScale(rounded, language)
   const scaled = rounded.div(divisor)

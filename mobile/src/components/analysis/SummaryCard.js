@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { Card, Stack, SwitchRow, Text } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
+import { tones } from '@/theme'
 
 import { AnalysisHeadline } from './AnalysisHeadline'
 import { TrendChart } from './TrendChart'
@@ -10,6 +11,7 @@ export function SummaryCard({ analysis, filters, onFiltersChange }) {
   const { t } = useTranslation()
   const { formatDateRange, formatPeriod } = useFormatter()
   const { previous, dayCount, recordedDayCount } = analysis
+  const hasMissingDays = !analysis.isRunning && recordedDayCount < dayCount
   const formatRange = ({ startDate, endDate }) => formatDateRange(startDate, endDate)
 
   return (
@@ -27,7 +29,9 @@ export function SummaryCard({ analysis, filters, onFiltersChange }) {
               })
             : t('analysis.noComparison')}
         </Text>
-        <Text variant="caption">{t('analysis.recordedDays', { dayCount, recordedDayCount })}</Text>
+        <Text variant="caption" color={hasMissingDays && tones.amber.text}>
+          {t('analysis.recordedDays', { dayCount, recordedDayCount })}
+        </Text>
         {analysis.isRunning && (
           <SwitchRow
             label={t('analysis.compareWholePeriod', {

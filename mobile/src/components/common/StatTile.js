@@ -1,7 +1,6 @@
 import { Children } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { useIsTablet } from '@/hooks/useIsTablet'
 import { colors, spacing, typography } from '@/theme'
 
 import { Card, cardStyle } from './Card'
@@ -9,6 +8,8 @@ import { FittedText } from './FittedText'
 import { Row } from './Layout'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
+
+const FOUR_TILES_MIN_WIDTH = 600
 
 export function StatTile({
   label,
@@ -40,9 +41,9 @@ export function StatTile({
   )
 }
 
-/** Lays its children out two to a row on a phone and up to four to a row on a tablet. */
+/** Lays its children out two to a row, or up to four in a wide window. */
 export function TileGrid({ children }) {
-  const flexBasis = useIsTablet() ? '21%' : '40%'
+  const flexBasis = useWindowDimensions().width >= FOUR_TILES_MIN_WIDTH ? '21%' : '40%'
   return (
     <View style={styles.grid}>
       {Children.toArray(children).map((child) => (

@@ -11,7 +11,7 @@ import { buildActualSeries, buildPredictedPoints, buildPredictedSeries } from '.
 
 function HoldoutTable({ metric, points }) {
   const { t } = useTranslation()
-  const { createColumnFormat, formatPercent, formatPeriod } = useFormatter()
+  const { createColumnFormat, formatPercent, formatRowPeriod } = useFormatter()
   const { unitLabel, formatValue } = createColumnFormat(
     metric,
     points.flatMap(({ predicted, actual }) => [predicted, actual]),
@@ -25,7 +25,7 @@ function HoldoutTable({ metric, points }) {
   const rows = points.map((point) => ({
     key: point.month,
     cells: {
-      month: formatPeriod(point.month),
+      month: formatRowPeriod(point.month),
       predicted: formatValue(point.predicted),
       actual: formatValue(point.actual),
       error: formatPercent(point.errorPercent),

@@ -43,7 +43,7 @@ function buildCsvRows(points, unit, t) {
 
 export function PredictionTable({ forecast }) {
   const { t } = useTranslation()
-  const { createColumnFormat, formatPeriod, getMetricUnit } = useFormatter()
+  const { createColumnFormat, formatPeriod, formatRowPeriod, getMetricUnit } = useFormatter()
   const shareCsv = useShareCsv()
   const { eligibility, metric, points, result } = forecast
   const { unitLabel, formatValue } = createColumnFormat(
@@ -53,7 +53,7 @@ export function PredictionTable({ forecast }) {
   const rows = points.map((point) => ({
     key: point.month,
     cells: {
-      month: formatPeriod(point.month),
+      month: formatRowPeriod(point.month),
       lower: formatValue(point.lower),
       predicted: formatValue(point.predicted),
       upper: formatValue(point.upper),

@@ -48,9 +48,10 @@ function useTableContent(history, { granularity, direction, metric }) {
     const totalText = columnFormat.formatValue(history?.total)
     const layout = {
       ...columnFormat,
-      formatPeriod: granularity === 'day' ? formatter.formatShortPeriod : formatter.formatPeriod,
+      formatPeriod: formatter.formatRowPeriod,
       columns: buildColumns({ granularity, direction, hasDirectionColumns, totalText, t }),
-      hasDirectionLine: direction === 'both' && !isTablet,
+      hasDirectionLine:
+        !isTablet && Boolean(history?.importTotal && history.exportTotal) && direction === 'both',
     }
     return { layout, rows: history ? [...points, buildTotalRow(history)].reverse() : [] }
   }, [history, granularity, direction, metric, isTablet, formatter, t])

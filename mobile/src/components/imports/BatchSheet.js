@@ -48,7 +48,7 @@ export function BatchSheet({ batch, onClose }) {
               })}
         </Text>
       </Stack>
-      <RowCountTiles batch={batch} />
+      <RowCountTiles batch={batch} onOpenRejectedRows={openRejectedRows} />
       <ErrorNotice error={deletion.error} />
       {batch.rowsRejected > 0 && (
         <Button

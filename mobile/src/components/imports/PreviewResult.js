@@ -1,3 +1,4 @@
+import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import { Card, Columns, Row, Text } from '@/components/common'
@@ -26,18 +27,19 @@ function TotalsCard({ totals }) {
 }
 
 export function PreviewResult({ preview, fileCard }) {
+  const openRejectedRows = () => router.navigate(`/imports/${preview.id}`)
   return (
     <Columns
       rightFlex={2}
       left={
         <>
           {fileCard}
-          <RowCountTiles batch={preview} />
+          <RowCountTiles batch={preview} onOpenRejectedRows={openRejectedRows} />
           {preview.totals && <TotalsCard totals={preview.totals} />}
           <PreviewNotices preview={preview} />
         </>
       }
-      right={<PreviewRowsCard preview={preview} />}
+      right={<PreviewRowsCard preview={preview} onOpenRejectedRows={openRejectedRows} />}
     />
   )
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import { Button, Card, Table } from '@/components/common'
@@ -42,7 +41,7 @@ function getColumnWidth(column, rows) {
   return Math.max(COLUMN_WIDTHS[column], ...textWidths)
 }
 
-export function PreviewRowsCard({ preview }) {
+export function PreviewRowsCard({ preview, onOpenRejectedRows }) {
   const { t } = useTranslation()
   const formatter = useFormatter()
 
@@ -80,7 +79,7 @@ export function PreviewRowsCard({ preview }) {
           <Button
             variant="text"
             label={t('imports.allRejectedRows')}
-            onPress={() => router.navigate(`/imports/${preview.id}`)}
+            onPress={onOpenRejectedRows}
           />
         )
       }

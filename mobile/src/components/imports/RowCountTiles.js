@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next'
 
-import { StatTile, TileGrid } from '@/components/common'
+import { Icon, StatTile, TileGrid } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
 import { colors } from '@/theme'
 
-export function RowCountTiles({ batch }) {
+export function RowCountTiles({ batch, onOpenRejectedRows }) {
   const { t } = useTranslation()
   const { formatNumber } = useFormatter()
+  const canOpen = batch.rowsRejected > 0
   return (
     <TileGrid>
       <StatTile
@@ -20,6 +21,8 @@ export function RowCountTiles({ batch }) {
         label={t('imports.rejectedRows', { context: batch.type })}
         value={formatNumber(batch.rowsRejected)}
         color={batch.rowsRejected > 0 ? colors.danger : colors.muted}
+        labelAccessory={canOpen && <Icon name="chevron-right" size={16} />}
+        onPress={canOpen && onOpenRejectedRows}
       />
     </TileGrid>
   )

@@ -4,19 +4,18 @@ import { StyleSheet } from 'react-native'
 import { Badge, BadgeRow, Row, Text } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
 
-const NO_BREAK_SPACE = '\u00a0'
 const LEVEL_TONES = { national: 'blue', local: 'green' }
 
 export function PolicyMetadata({ policy }) {
   const { t } = useTranslation()
   const { formatDate } = useFormatter()
-  const issueDate = policy.issuedOn && formatDate(policy.issuedOn).replaceAll(' ', NO_BREAK_SPACE)
   return (
     <Row>
       <Badge label={t(`policies.levels.${policy.level}`)} tone={LEVEL_TONES[policy.level]} />
-      <Text variant="caption" style={styles.details}>
-        {[policy.issuer, issueDate].filter(Boolean).join(' · ')}
-      </Text>
+      <Row isWrapping style={styles.details}>
+        <Text variant="caption">{policy.issuer}</Text>
+        {policy.issuedOn ? <Text variant="caption">{formatDate(policy.issuedOn)}</Text> : null}
+      </Row>
     </Row>
   )
 }

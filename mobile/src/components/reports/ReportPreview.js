@@ -33,7 +33,6 @@ function ReportChart({ name, caption, summary }) {
 }
 
 function ReportBlock({ block, summary }) {
-  if (block.type === 'table') return <ReportTable table={block} />
   if (block.type === 'chart') return <ReportChart {...block} summary={summary} />
   if (block.type === 'warning') return <Notice tone="amber">{block.text}</Notice>
   return <Markdown styles={MARKDOWN_STYLES[block.type]}>{block.markdown}</Markdown>
@@ -58,13 +57,18 @@ function OpeningCard({ label, section }) {
 
 function SectionCard({ section, summary }) {
   if (section.blocks.length === 0) return <SectionLabel>{section.title}</SectionLabel>
+  const tables = section.blocks.filter(({ type }) => type === 'table')
   return (
     <Card title={section.title} isFlush>
-      {section.blocks.map((block, index) => (
-        <View key={index} style={block.type !== 'table' && styles.paddedBlock}>
-          <ReportBlock block={block} summary={summary} />
-        </View>
-      ))}
+      {section.blocks.map((block, index) =>
+        block.type === 'table' ? (
+          <ReportTable key={index} table={block} sectionTables={tables} />
+        ) : (
+          <View key={index} style={styles.paddedBlock}>
+            <ReportBlock block={block} summary={summary} />
+          </View>
+        ),
+      )}
     </Card>
   )
 }

@@ -44,9 +44,13 @@ function StackedCell({ value, detail }) {
   )
 }
 
-/** On a phone, a table of five columns shows the third under the second. */
-export function ReportTable({ table }) {
+/**
+ * Columns align with those of the `sectionTables` of the same shape. On a phone, a table of five
+ * columns shows the third under the second.
+ */
+export function ReportTable({ table, sectionTables }) {
   const { header } = table
+  const alignedTables = sectionTables.filter((other) => other.header.length === header.length)
   const isStacked = !useIsTablet() && header.length > MAX_PHONE_COLUMN_COUNT
   const isStackedColumn = (columnIndex) => isStacked && columnIndex === VALUE_INDEX
 
@@ -61,7 +65,7 @@ export function ReportTable({ table }) {
     .map((title, index) => ({
       key: index,
       title: isStackedColumn(index) ? `${title}\n${header[DETAIL_INDEX]}` : title,
-      flex: estimateColumnWidth(table, index),
+      flex: Math.max(...alignedTables.map((other) => estimateColumnWidth(other, index))),
       isStrong: index === VALUE_INDEX,
     }))
     .filter(({ key }) => !isStacked || key !== DETAIL_INDEX)
