@@ -6,7 +6,7 @@ import { ChangeBadge, Row, Touchable } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
 
 import { DirectionLegend } from './DirectionLegend'
-import { Panel, PanelFigure } from './Panel'
+import { Panel, PanelFigure, PanelText } from './Panel'
 import { useBigScreenSizes } from './useBigScreenSizes'
 
 function MetricTile({ tile, dayLabel, isStale }) {
@@ -39,7 +39,11 @@ function MetricTile({ tile, dayLabel, isStale }) {
             style={{ fontSize: fontSizes.body, lineHeight: fontSizes.title }}
           />
         </Row>
-        <DirectionLegend values={tile} />
+        {value === null ? (
+          <PanelText>{t('live.noSourceRecords')}</PanelText>
+        ) : (
+          <DirectionLegend values={tile} />
+        )}
       </Panel>
     </Touchable>
   )

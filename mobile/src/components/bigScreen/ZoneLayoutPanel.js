@@ -16,7 +16,7 @@ function SourceActivity({ subtotal: { totals, newestRecordAt }, isStale }) {
   const { formatCompactNumber, formatTime } = useFormatter()
   const { isCompact, fontSizes } = useBigScreenSizes()
   const orderCount = totals.orderCount.value
-  if (orderCount === null) return <PanelText>{t('bigScreen.noSourceRecords')}</PanelText>
+  if (orderCount === null) return <PanelText>{t('live.noSourceRecords')}</PanelText>
 
   const orders = t('bigScreen.orders', {
     count: Number(orderCount),
@@ -63,7 +63,7 @@ function SourceNode({ subtotal, isStale }) {
       {isCounted ? (
         <SourceActivity subtotal={subtotal} isStale={isStale} />
       ) : (
-        <PanelText>{t('bigScreen.notCounted')}</PanelText>
+        <PanelText>{t('live.notCounted')}</PanelText>
       )}
     </View>
   )

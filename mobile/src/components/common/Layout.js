@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useIsTablet } from '@/hooks/useIsTablet'
 import { spacing } from '@/theme'
@@ -12,16 +12,17 @@ export function Row({ gap = spacing.sm, isSpread, isWrapping, style, ...viewProp
   return <View {...viewProps} style={[styles.row, gapStyle, isSpread && styles.spread, style]} />
 }
 
-/** Places `left` and `right` side by side on a tablet and stacks them on a phone, or if `isStacked`. */
+/** Places `left` and `right` side by side on a tablet and stacks them on a phone. */
 export function Columns({
   left,
   right,
   leftFlex = 1,
   rightFlex = 1,
   isFullHeight = false,
-  isStacked = false,
+  isStackedInPortrait = false,
 }) {
-  const isSideBySide = useIsTablet() && !isStacked
+  const { width, height } = useWindowDimensions()
+  const isSideBySide = useIsTablet() && (width > height || !isStackedInPortrait)
   return (
     <Stack style={[isSideBySide && styles.columns, isFullHeight && styles.fullHeight]}>
       <Stack style={isSideBySide && { flex: leftFlex }}>{left}</Stack>

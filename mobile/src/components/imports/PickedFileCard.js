@@ -41,7 +41,6 @@ export function PickedFileCard({ draft, upload }) {
         icon={IMPORT_TYPES[draft.type].icon}
         title={draft.file.name}
         subtitle={describeBatchContent(preview ?? draft, t, formatter)}
-        value={preview?.seriesCount && t('imports.seriesCount', { count: preview.seriesCount })}
       />
       {(preview || upload.error) && (
         <EncodingRow encoding={upload.encoding} onChange={upload.uploadFile} />

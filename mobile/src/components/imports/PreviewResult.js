@@ -30,6 +30,7 @@ export function PreviewResult({ preview, fileCard }) {
   const openRejectedRows = () => router.navigate(`/imports/${preview.id}`)
   return (
     <Columns
+      isStackedInPortrait
       rightFlex={2}
       left={
         <>

@@ -1,6 +1,5 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions } from 'react-native'
 
 import { getLiveSummary } from '@/api/live'
 import { Columns, Notice, QueryState, Screen, TileGrid } from '@/components/common'
@@ -15,7 +14,6 @@ import { SourcesCard } from './SourcesCard'
 
 function DayFigures({ summary, isToday, isStale }) {
   const [metric, setMetric] = useState('goodsValue')
-  const { width, height } = useWindowDimensions()
   return (
     <>
       <TileGrid>
@@ -30,7 +28,7 @@ function DayFigures({ summary, isToday, isStale }) {
         ))}
       </TileGrid>
       <Columns
-        isStacked={height > width}
+        isStackedInPortrait
         leftFlex={3}
         rightFlex={2}
         left={<HourlyChartCard summary={summary} metric={metric} isToday={isToday} />}

@@ -69,10 +69,10 @@ th { background: ${colors.page}; font-size: 11px; color: ${colors.primaryDark}; 
 td { border-bottom: 1px solid ${colors.border}; }
 td:nth-child(2) { font-weight: 600; }
 tr > :first-child { width: 32%; text-align: left; }
-.columns { display: flex; align-items: flex-start; gap: 20px; }
+.columns { display: flex; flex-wrap: wrap; align-items: flex-start; gap: 8px 20px; }
 .columns > * { margin: 2px 0 0; }
 .columns figure { flex: none; }
-.columns table { table-layout: auto; }
+.columns table { flex: 1; width: auto; table-layout: auto; white-space: nowrap; }
 .columns tr > * { width: auto; padding-inline: 7px; }
 
 figure { margin: 8px 0; }
