@@ -4,7 +4,7 @@ from collections import Counter
 from datetime import date
 from uuid import UUID
 
-from sqlmodel import Session, col, select
+from sqlmodel import Session, col, func, select
 from sqlmodel.sql.expression import Select
 
 from tallyport.enums import Direction, Source
@@ -38,8 +38,9 @@ def find_source_overlaps(
     if not row_counts:
         return []
     dates = {key[0] for key in row_counts}
+    statement = _select_daily_keys(CategoryAggregate, zone.id, dates)
     # The file's own rows count too, because one file may hold several sources.
-    reported_keys = _read_daily_keys(session, zone_id=zone.id, dates=dates) | set(row_counts)
+    reported_keys = _read_daily_keys(session, statement=statement) | set(row_counts)
     overlaps = [
         SourceOverlap(
             source=other_source,
@@ -64,8 +65,18 @@ def find_source_overlaps(
     return [overlap for overlap in overlaps if overlap.row_count]
 
 
-def _read_daily_keys(session: Session, *, zone_id: UUID, dates: set[date]) -> set[DailyKey]:
-    return set(session.exec(_select_daily_keys(CategoryAggregate, zone_id, dates)))
+def _read_daily_keys(session: Session, *, statement: Select[*DailyKey]) -> set[DailyKey]:
+    """Fetch the categories as arrays, which is several times faster than one row for each key."""
+    keys = statement.subquery().columns
+    group_columns = keys.local_date, keys.direction, keys.source
+    rows = session.exec(
+        select(*group_columns, func.array_agg(keys.category)).group_by(*group_columns)
+    )
+    return {
+        (day, direction, source, category)
+        for day, direction, source, categories in rows
+        for category in categories
+    }
 
 
 def _read_other_mall_keys(
@@ -83,7 +94,7 @@ def _read_other_mall_keys(
     statement = _select_daily_keys(TradeRecord, batch.zone_id, dates).where(
         TradeRecord.source == Source.MALL, col(TradeRecord.batch_id).in_(batch_ids)
     )
-    return set(session.exec(statement.distinct()))
+    return _read_daily_keys(session, statement=statement.distinct())
 
 
 def _select_daily_keys(
