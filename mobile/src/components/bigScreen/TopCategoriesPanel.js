@@ -4,24 +4,29 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
 
 import { Row } from '@/components/common'
 import { useFormatter } from '@/hooks/useFormatter'
+import { useLayoutSize } from '@/hooks/useLayoutSize'
 import { colors, darkColors } from '@/theme'
 
 import { Panel, PanelMessage, PanelText } from './Panel'
 import { useBigScreenSizes } from './useBigScreenSizes'
 
+/** Measures its width, because Android does not resolve SVG percentages again after a rotation. */
 function GradientBar({ fraction, height }) {
+  const [{ width }, handleLayout] = useLayoutSize()
   const shape = { height, rx: height / 2 }
   return (
-    <Svg width="100%" height={height}>
-      <Defs>
-        <LinearGradient id="bar-gradient">
-          <Stop offset={0} stopColor={colors.primary} />
-          <Stop offset={1} stopColor={darkColors.highlight} />
-        </LinearGradient>
-      </Defs>
-      <Rect {...shape} width="100%" fill={darkColors.divider} />
-      <Rect {...shape} width={`${fraction * 100}%`} fill="url(#bar-gradient)" />
-    </Svg>
+    <View onLayout={handleLayout}>
+      <Svg width={width} height={height}>
+        <Defs>
+          <LinearGradient id="bar-gradient">
+            <Stop offset={0} stopColor={colors.primary} />
+            <Stop offset={1} stopColor={darkColors.highlight} />
+          </LinearGradient>
+        </Defs>
+        <Rect {...shape} width={width} fill={darkColors.divider} />
+        <Rect {...shape} width={width * fraction} fill="url(#bar-gradient)" />
+      </Svg>
+    </View>
   )
 }
 
