@@ -2,8 +2,16 @@ import { fireEvent, screen, within } from '@testing-library/react-native'
 
 import { i18n } from '@/locales'
 
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }))
+export async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }))
+}
+
+export function pressButton(name) {
+  return pressControl('button', name)
+}
+
+export async function enterText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text)
 }
 
 export async function pressDialogButton(name) {

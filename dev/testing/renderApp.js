@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { focusManager } from '@tanstack/react-query'
+import { focusManager, timeoutManager } from '@tanstack/react-query'
 import { act, configure, render, screen } from '@testing-library/react-native'
 import { AxiosError } from 'axios'
 import { getLinkingURL } from 'expo-linking'
@@ -34,6 +34,15 @@ const CACHE_WRITE_DELAY_MS = 2100
 // Responses and timers update the whole app at any moment, so updates outside `act` are expected.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false
+})
+
+// The offline cache writes up to a second after the app unmounts. That timer must not keep a Jest
+// worker alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: (timer) => clearInterval(timer),
 })
 
 function setWindowSize(size) {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
-import { pressButton, pressDialogButton } from '@dev/testing/controls'
+import { enterText, pressButton, pressDialogButton } from '@dev/testing/controls'
 import { pickDate } from '@dev/testing/pickDate'
 import { renderWithServer } from '@dev/testing/renderApp'
 import { createSteward } from '@dev/testing/serverAccounts'
@@ -23,14 +23,14 @@ async function openLibrary() {
 async function editBody(body) {
   fireEvent.press(await screen.findByTestId('policy-row'))
   await pressButton('Edit')
-  fireEvent.changeText(await screen.findByLabelText('Body'), body)
+  await enterText('Body', body)
 }
 
 test('an added policy ranks first for a word of its title and opens in full', async () => {
   await openLibrary()
 
   await pressButton('Add')
-  fireEvent.changeText(await screen.findByLabelText('Title'), 'Retail import list adjustment')
+  await enterText('Title', 'Retail import list adjustment')
   fireEvent.changeText(screen.getByLabelText('Issuer'), 'Ministry of Finance')
   await pickDate('Issue date', '2025-03-01')
   fireEvent.changeText(
@@ -43,7 +43,7 @@ test('an added policy ranks first for a word of its title and opens in full', as
 
   const [firstRow, secondRow] = screen.getAllByTestId('policy-row')
   expect(firstRow).toHaveTextContent(
-    /^Retail import list adjustment.*Ministry of Finance · 1 Mar 2025/,
+    /^Retail import list adjustment.*Ministry of Finance1 Mar 2025/,
   )
   expect(secondRow).toHaveTextContent(/^Warehouse notice/)
 

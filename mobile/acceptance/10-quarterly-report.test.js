@@ -1,8 +1,13 @@
 import { execFileSync } from 'node:child_process'
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 
-import { chooseFilterOption, pressButton, pressDialogButton } from '@dev/testing/controls'
+import {
+  chooseFilterOption,
+  pressButton,
+  pressControl,
+  pressDialogButton,
+} from '@dev/testing/controls'
 import { renderWithServer } from '@dev/testing/renderApp'
 import { addMember, createSteward, importCsv } from '@dev/testing/serverAccounts'
 import { buildTradeCsv } from '@dev/testing/tradeCsv'
@@ -39,7 +44,7 @@ async function shareAndPrintPdf({ device }) {
 test('the PDF of a Q2 report has the totals, the changes and the top categories', async () => {
   const app = await renderWithServer({ account: await createStewardWithData(), path: '/reports' })
 
-  fireEvent.press(await screen.findByRole('tab', { name: 'Quarter' }))
+  await pressControl('tab', 'Quarter')
   await chooseFilterOption('Period', '2025-Q2')
   await pressButton('Generate')
   const { fileName, pageSize, text } = await shareAndPrintPdf(app)

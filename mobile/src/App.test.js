@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import { createStandInApi } from '@dev/stand-in'
 import { SAMPLE_ZONE, SECOND_ZONE } from '@dev/stand-in/routes/zones'
-import { pressButton, pressDialogButton } from '@dev/testing/controls'
+import { enterText, pressButton, pressDialogButton } from '@dev/testing/controls'
 import { renderWithServer, renderWithStandIn } from '@dev/testing/renderApp'
 import { addMember, createSteward, signUp } from '@dev/testing/serverAccounts'
 
@@ -40,7 +40,7 @@ describe('session', () => {
     app.api.expireAccessToken()
     app.api.refuse('POST /auth/refresh', { status: 401, code: 'unauthenticated' })
 
-    fireEvent.changeText(await screen.findByLabelText('Zone name'), 'Renamed Zone')
+    await enterText('Zone name', 'Renamed Zone')
     await pressButton('Save')
 
     expect(await screen.findByText('Your session has ended. Sign in again.')).toBeOnTheScreen()
@@ -100,7 +100,7 @@ describe('sign-out', () => {
     const api = createStandInApi()
     api.state.profile.zones = []
     await renderWithStandIn({ api })
-    fireEvent.changeText(await screen.findByLabelText('Zone name'), 'Harbour Zone')
+    await enterText('Zone name', 'Harbour Zone')
 
     await pressButton('Sign out')
     await pressDialogButton('Sign out')
@@ -229,7 +229,7 @@ describe('back button', () => {
 
   test('asks before it discards unsaved text', async () => {
     const app = await renderWithStandIn({ path: '/zone-settings' })
-    fireEvent.changeText(await screen.findByLabelText('Zone name'), 'Renamed Zone')
+    await enterText('Zone name', 'Renamed Zone')
 
     await app.pressBackButton()
     await pressDialogButton('Keep editing')

@@ -2,18 +2,25 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 
 import { tones } from '@/theme'
 import { createStandInApi } from '@dev/stand-in'
-import { chooseFilterOption, pressButton, selectChartPoint } from '@dev/testing/controls'
+import {
+  chooseFilterOption,
+  pressButton,
+  pressControl,
+  selectChartPoint,
+} from '@dev/testing/controls'
 import { renderWithServer, renderWithStandIn } from '@dev/testing/renderApp'
 import { createSteward, importCsv } from '@dev/testing/serverAccounts'
+import { buildTradeCsv } from '@dev/testing/tradeCsv'
 
 const path = '/analysis'
-const TRADE_CSV = `occurredAt,direction,source,orderCount,goodsValue,freightKg,taxPaid,category,buyerAgeBand
-2024-03-05,import,mall,1,640.16,1,0,Electronics,25-34
-2025-02-05,import,mall,1,1000.25,1,0,Electronics,25-34
-2025-02-06,export,customs,1,2000,1,0,=1+1,25-34
-2025-03-01,import,mall,7,600.15,1,0,Electronics,25-34
-2025-03-02,import,mall,2,200.05,1,0,Electronics,unknown
-2025-03-03,export,customs,4,3200.80,1,0,=1+1,35-44`
+const TRADE_CSV = buildTradeCsv([
+  '2024-03-05,import,mall,1,640.16,1,0,Electronics,25-34',
+  '2025-02-05,import,mall,1,1000.25,1,0,Electronics,25-34',
+  '2025-02-06,export,customs,1,2000,1,0,=1+1,25-34',
+  '2025-03-01,import,mall,7,600.15,1,0,Electronics,25-34',
+  '2025-03-02,import,mall,2,200.05,1,0,Electronics,unknown',
+  '2025-03-03,export,customs,4,3200.80,1,0,=1+1,35-44',
+])
 
 function getBreakdownRows() {
   const breakdown = within(screen.getByTestId('analysis-breakdown'))
@@ -83,7 +90,7 @@ describe('with the server', () => {
   test('changes the period length in the period sheet', async () => {
     await openAnalysis()
     await pressButton('Period')
-    fireEvent.press(await screen.findByRole('tab', { name: 'Quarter' }))
+    await pressControl('tab', 'Quarter')
     await pressButton('Done')
 
     expect(await screen.findByText('Goods value, 2025 Q1')).toBeOnTheScreen()
@@ -129,9 +136,7 @@ describe('with the server', () => {
 describe('with the stand-in', () => {
   test('compares a running period with the whole earlier period on request', async () => {
     const app = await renderWithStandIn({ path })
-    fireEvent.press(
-      await screen.findByRole('switch', { name: 'Compare with the whole of Mar 2026' }),
-    )
+    await pressControl('switch', 'Compare with the whole of Mar 2026')
 
     expect(await screen.findByText('on Mar 2026')).toBeOnTheScreen()
     expect(String(app.getRequests('GET /analysis').at(-1).query.compareWholePeriod)).toBe('true')

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { createStandInApi } from '@dev/stand-in'
-import { pressButton } from '@dev/testing/controls'
+import { enterText, pressButton, pressControl } from '@dev/testing/controls'
 import { renderWithServer, renderWithStandIn } from '@dev/testing/renderApp'
 import { createSteward } from '@dev/testing/serverAccounts'
 
@@ -9,23 +9,23 @@ const EMAIL = 'steward@example.com'
 const PASSWORD = 'a long password'
 
 async function submitPassword(email, password) {
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), email)
+  await enterText('E-mail', email)
   fireEvent.changeText(screen.getByLabelText('Password'), password)
   await pressButton('Sign in')
 }
 
 async function requestCode() {
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), EMAIL)
+  await enterText('E-mail', EMAIL)
   fireEvent.press(screen.getByRole('tab', { name: 'One-time code' }))
   await pressButton('Send code')
 }
 
 async function enterCode(code = '123456') {
-  fireEvent.changeText(await screen.findByLabelText('6-digit code'), code)
+  await enterText('6-digit code', code)
 }
 
 async function submitNewPassword(password) {
-  fireEvent.changeText(await screen.findByLabelText('New password'), password)
+  await enterText('New password', password)
   await pressButton('Save password')
 }
 
@@ -124,7 +124,7 @@ describe('password change', () => {
     const app = await renderWithStandIn({ path: '/profile' })
     app.api.state.tokens = { ...app.api.state.tokens, refreshToken: 'new-refresh-token' }
 
-    fireEvent.changeText(await screen.findByLabelText('Current password'), 'the old password')
+    await enterText('Current password', 'the old password')
     await submitNewPassword(PASSWORD)
 
     expect(await screen.findByText(/Password saved/)).toBeOnTheScreen()
@@ -146,7 +146,7 @@ describe('password change', () => {
 test('the language chosen before sign-in is kept after a restart', async () => {
   const app = await renderWithStandIn({ isSignedIn: false })
 
-  fireEvent.press(await screen.findByRole('radio', { name: '简体中文' }))
+  await pressControl('radio', '简体中文')
   await app.restart()
 
   expect(await screen.findByRole('button', { name: '登录' })).toBeOnTheScreen()

@@ -1,24 +1,30 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
-import { pressButton, pressDialogButton } from '@dev/testing/controls'
+import { enterText, pressButton, pressDialogButton } from '@dev/testing/controls'
 import { renderWithStandIn } from '@dev/testing/renderApp'
 
 async function submitKeyForm(name) {
   const app = await renderWithStandIn({ path: '/connected-systems' })
   await pressButton('Connect a system')
-  fireEvent.changeText(await screen.findByLabelText('System name'), name)
+  await enterText('System name', name)
   fireEvent.press(screen.getByRole('tab', { name: 'Mall' }))
   await pressButton('Create key')
   return app
 }
 
-test('a key is created for the chosen source and can be copied', async () => {
+test('a key is created for the chosen source', async () => {
+  const app = await submitKeyForm('Shop')
+  await screen.findByText('tp_test_key')
+
+  expect(app.getRequests('POST /ingest-keys')[0].body).toEqual({ name: 'Shop', source: 'mall' })
+})
+
+test('a new key can be copied', async () => {
   const app = await submitKeyForm('Shop')
 
   await pressButton('Copy key')
-
   await screen.findByText('Copied')
-  expect(app.getRequests('POST /ingest-keys')[0].body).toEqual({ name: 'Shop', source: 'mall' })
+
   expect(app.device.clipboardText).toBe('tp_test_key')
 })
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native'
 
 import { createStandInApi } from '@dev/stand-in'
-import { pressButton, selectChartPoint } from '@dev/testing/controls'
+import { pressButton, pressControl, selectChartPoint } from '@dev/testing/controls'
 import { renderWithStandIn } from '@dev/testing/renderApp'
 
 const NO_RESULT = { result: null, points: [], mape: null, variablesUsed: null, latestRun: null }
@@ -41,7 +41,7 @@ describe('result', () => {
   test('the closer view starts 24 months before the predictions', async () => {
     await openForecast()
 
-    fireEvent.press(await screen.findByRole('tab', { name: 'Last 24 months' }))
+    await pressControl('tab', 'Last 24 months')
     selectChartPoint('Forecast by month', 0)
 
     expect(screen.getByTestId('chart-tooltip')).toHaveTextContent(/Jan 2024/)

@@ -3,12 +3,14 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { chooseFilterOption, selectChartPoint } from '@dev/testing/controls'
 import { renderWithServer } from '@dev/testing/renderApp'
 import { createSteward, importCsv } from '@dev/testing/serverAccounts'
+import { buildTradeCsv } from '@dev/testing/tradeCsv'
 
-const TRADE_CSV = `occurredAt,direction,source,orderCount,goodsValue,freightKg,taxPaid,category,buyerAgeBand
-2017-01-15T10:00,import,customs,1,90,1,0,Toys,25-34
-2017-03-15T10:00,import,customs,1,80,1,0,Toys,25-34
-2017-03-16T10:00,export,customs,1,30,1,0,Toys,25-34
-2017-04-01T10:00,import,mall,1,1.365,1,0,Toys,25-34`
+const TRADE_CSV = buildTradeCsv([
+  '2017-01-15T10:00,import,customs,1,90,1,0,Toys,25-34',
+  '2017-03-15T10:00,import,customs,1,80,1,0,Toys,25-34',
+  '2017-03-16T10:00,export,customs,1,30,1,0,Toys,25-34',
+  '2017-04-01T10:00,import,mall,1,1.365,1,0,Toys,25-34',
+])
 const MACRO_CSV = `month,scope,direction,goodsValue
 2012-06,macro,export,5000`
 

@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
-import { pressButton, pressDialogButton } from '@dev/testing/controls'
+import { enterText, pressButton, pressControl, pressDialogButton } from '@dev/testing/controls'
 import { renderWithServer, renderWithStandIn } from '@dev/testing/renderApp'
-import { addMember, createEmail, createSteward, readOneTimeCode } from '@dev/testing/serverAccounts'
+import { addMember, createEmail, createSteward } from '@dev/testing/serverAccounts'
+import { signInWithCode } from '@dev/testing/signInActions'
 
 function getMemberRow(email) {
   return screen.getByRole('button', { name: new RegExp(email) })
@@ -12,24 +13,12 @@ async function openMember(email) {
   fireEvent.press(await screen.findByText(email))
 }
 
-async function chooseRole(name) {
-  fireEvent.press(await screen.findByRole('radio', { name }))
-}
-
-async function signInWithCode(email) {
-  fireEvent.press(await screen.findByRole('tab', { name: 'One-time code' }))
-  fireEvent.changeText(screen.getByLabelText('E-mail'), email)
-  await pressButton('Send code')
-  fireEvent.changeText(await screen.findByLabelText('6-digit code'), await readOneTimeCode(email))
-  await pressButton('Not now')
-}
-
 test('an invited user reaches Home with a code, and is signed out at the refresh after removal', async () => {
   const steward = await createSteward()
   const email = createEmail()
   await renderWithServer({ account: steward, path: '/members' })
   await pressButton('Invite a member')
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), email)
+  await enterText('E-mail', email)
   await pressButton('Send invitation')
   await screen.findByText('Invited')
   screen.unmount()
@@ -51,7 +40,7 @@ test('a changed role shows in the list', async () => {
   await renderWithStandIn({ path: '/members' })
 
   await openMember('invited@example.com')
-  await chooseRole('Government viewer')
+  await pressControl('radio', 'Government viewer')
   await pressButton('Save role')
 
   await waitFor(() => expect(getMemberRow('invited@')).toHaveTextContent(/Government viewer/))
@@ -94,7 +83,7 @@ describe('a steward who gives up the role', () => {
   async function demoteSelf(steward) {
     const app = await renderWithServer({ account: steward, path: '/members' })
     await openMember(steward.email)
-    await chooseRole('Operator analyst')
+    await pressControl('radio', 'Operator analyst')
     await pressButton('Save role')
     await pressDialogButton('Save role')
     return app

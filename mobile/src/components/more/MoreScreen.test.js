@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 
 import { createStandInApi } from '@dev/stand-in'
 import { SECOND_ZONE } from '@dev/stand-in/routes/zones'
-import { pressButton, pressDialogButton } from '@dev/testing/controls'
+import { enterText, pressButton, pressControl, pressDialogButton } from '@dev/testing/controls'
 import { renderWithStandIn } from '@dev/testing/renderApp'
 
 const STEWARD_ITEMS = [
@@ -17,14 +17,6 @@ async function openMenuItem(name, api) {
   const app = await renderWithStandIn({ api, path: '/more' })
   await pressButton(name)
   return app
-}
-
-async function pressChoice(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }))
-}
-
-async function enterZoneName(name) {
-  fireEvent.changeText(await screen.findByLabelText('Zone name'), name)
 }
 
 test.each([
@@ -42,7 +34,7 @@ test.each([
 test('applies a language at once', async () => {
   await openMenuItem('Language')
 
-  await pressChoice('radio', '简体中文')
+  await pressControl('radio', '简体中文')
 
   expect(await screen.findByRole('heading', { name: '语言' })).toBeOnTheScreen()
 })
@@ -60,7 +52,7 @@ describe('zone switch', () => {
     api.state.profile.zones.push(SECOND_ZONE)
     const app = await openMenuItem('Switch zone', api)
 
-    await pressChoice('radio', SECOND_ZONE.name)
+    await pressControl('radio', SECOND_ZONE.name)
 
     await screen.findByText(/Last updated/)
     expect(app.getRequests('GET /live').map(({ query }) => query.zoneId)).toEqual([SECOND_ZONE.id])
@@ -70,7 +62,7 @@ describe('zone switch', () => {
 describe('zone creation', () => {
   test('sends a currency that was found by search', async () => {
     const app = await openMenuItem('Create another zone')
-    await enterZoneName('Harbour Zone')
+    await enterText('Zone name', 'Harbour Zone')
     await pressButton('Currency')
     fireEvent.changeText(await screen.findByPlaceholderText('Search'), 'dollar')
     fireEvent.press(await screen.findByRole('radio'))
@@ -100,7 +92,7 @@ describe('zone settings', () => {
   test('sends only the changed field', async () => {
     const app = await openMenuItem('Zone settings')
 
-    await pressChoice('checkbox', 'Warehouse')
+    await pressControl('checkbox', 'Warehouse')
     await pressButton('Save')
 
     await screen.findByText('Zone settings saved.')
@@ -110,7 +102,7 @@ describe('zone settings', () => {
   test('requires a counted source', async () => {
     const app = await openMenuItem('Zone settings')
 
-    for (const source of ['Customs', 'Warehouse', 'Mall']) await pressChoice('checkbox', source)
+    for (const source of ['Customs', 'Warehouse', 'Mall']) await pressControl('checkbox', source)
     await pressButton('Save')
     await app.advanceTime(100)
 
@@ -122,7 +114,7 @@ describe('zone settings', () => {
     const app = await openMenuItem('Zone settings')
     app.api.refuse('PATCH /zones')
 
-    await enterZoneName('Renamed Zone')
+    await enterText('Zone name', 'Renamed Zone')
     await pressButton('Save')
 
     expect(await screen.findByText('Not allowed')).toBeOnTheScreen()
@@ -131,7 +123,7 @@ describe('zone settings', () => {
 
   test('cannot be saved offline', async () => {
     const app = await openMenuItem('Zone settings')
-    await enterZoneName('Renamed Zone')
+    await enterText('Zone name', 'Renamed Zone')
 
     await app.setOnline(false)
 
@@ -143,7 +135,7 @@ describe('zone settings', () => {
     ['Discard', '/more'],
   ])('with unsaved changes, Back and then "%s" leads to %s', async (answer, expectedPath) => {
     const app = await openMenuItem('Zone settings')
-    await enterZoneName('Renamed Zone')
+    await enterText('Zone name', 'Renamed Zone')
 
     await pressButton('Back')
     await pressDialogButton(answer)

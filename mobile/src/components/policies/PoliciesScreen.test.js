@@ -2,7 +2,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { createStandInApi } from '@dev/stand-in'
 import { SAMPLE_POLICY } from '@dev/stand-in/routes/policies'
-import { chooseFilterOption, pressButton, pressDialogButton } from '@dev/testing/controls'
+import {
+  chooseFilterOption,
+  enterText,
+  pressButton,
+  pressControl,
+  pressDialogButton,
+} from '@dev/testing/controls'
 import { renderWithStandIn } from '@dev/testing/renderApp'
 
 const POLICY_PATH = `/policies/${SAMPLE_POLICY.id}`
@@ -10,7 +16,7 @@ const POLICY_PATH = `/policies/${SAMPLE_POLICY.id}`
 async function openEditForm() {
   const app = await renderWithStandIn({ path: POLICY_PATH })
   await pressButton('Edit')
-  fireEvent.changeText(await screen.findByLabelText('Body'), '## New section')
+  await enterText('Body', '## New section')
   return app
 }
 
@@ -73,7 +79,7 @@ describe('a law of 100 KB', () => {
   })
 
   test('shows a match near its end, highlighted and under its heading', async () => {
-    fireEvent.press(await screen.findByRole('tab', { name: 'Matches (1)' }))
+    await pressControl('tab', 'Matches (1)')
 
     expect(screen.getByRole('heading', { name: '附则' })).toBeOnTheScreen()
     expect(screen.getByTestId('highlight')).toHaveTextContent('知识产权')
