@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { screen, within } from '@testing-library/react-native'
 
 import { PORTRAIT_EXIT_DELAY_MS } from '@/components/bigScreen/usePresentationMode'
 import { darkColors } from '@/theme'
@@ -46,6 +46,14 @@ test('shows the tiles, zone layout, trend and top categories from one request', 
   expect(screen.getByLabelText('Goods value, CNY · Last 30 days')).toBeOnTheScreen()
   expect(screen.getByText('¥3,600')).toBeOnTheScreen()
   expect(app.getRequests(ROUTE)).toHaveLength(1)
+})
+
+test('names the hours that its changes compare on a phone', async () => {
+  await openBigScreen()
+
+  expect(
+    within(screen.getByTestId('big-screen')).getByText('Change on yesterday, to 14:00'),
+  ).toBeOnTheScreen()
 })
 
 test('refreshes after 60 seconds and not before', async () => {

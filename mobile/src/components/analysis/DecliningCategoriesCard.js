@@ -18,7 +18,7 @@ function DecliningCategoryRow({ category, metric, onPress }) {
       subtitle={
         <>
           <Text variant="caption">{`${formatValue(category.earlierValue)} → ${formatValue(category.comparedValue)}`}</Text>
-          <Row gap={spacing.xs}>
+          <Row isWrapping gap={spacing.xs}>
             <ChangeBadge isPlain percent={category.yearOnYearPercent} style={styles.yearOnYear} />
             <Text variant="caption">{t('terms.yearOnYear')}</Text>
           </Row>

@@ -27,7 +27,7 @@ export function StatTile({
       aria-selected={isSelected}
       style={[cardStyle, styles.tile, isSelected && styles.selected, isMuted && styles.muted]}
     >
-      <View>
+      <View style={styles.tileHeading}>
         <Row isSpread isWrapping gap={0}>
           <Text variant="label">{label}</Text>
           {labelAccessory}
@@ -76,6 +76,8 @@ export function StatRow({ items }) {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: 6, padding: spacing.md },
+  // Keeps the figures of one row level when a label wraps.
+  tileHeading: { flexGrow: 1, justifyContent: 'space-between' },
   selected: { borderColor: colors.primary, borderWidth: 2, padding: spacing.md - 1 },
   muted: { backgroundColor: colors.divider },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },

@@ -32,7 +32,7 @@ test('a search without a match says so', async () => {
   await screen.findByText('2 series')
   app.api.state.externalSeries = []
 
-  fireEvent.changeText(screen.getByLabelText('Search name, code or provider'), ' oil ')
+  fireEvent.changeText(screen.getByLabelText('Search series'), ' oil ')
 
   expect(await screen.findByText('No series matches')).toBeOnTheScreen()
   expect(app.getRequests('GET /external-series').at(-1).query.search).toBe('oil')

@@ -34,6 +34,7 @@ export function ForecastResult({ forecast }) {
       )}
       {result.scope === 'macro' && <Notice>{t('forecast.nationalNotice')}</Notice>}
       <Columns
+        isStackedInPortrait
         leftFlex={1.25}
         left={
           <>

@@ -7,7 +7,7 @@ import { useShareCsv } from '@/hooks/useShareCsv'
 import { spacing } from '@/theme'
 
 const MIN_TABLE_WIDTH = 320
-const FILLED_BADGE_WINDOW_WIDTH = 1000
+const FILLED_BADGE_WINDOW_WIDTH = 720
 
 function buildColumns(t) {
   return [

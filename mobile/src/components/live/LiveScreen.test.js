@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native'
+import { Dimensions } from 'react-native'
 
 import { createStandInApi } from '@dev/stand-in'
 import { renderWithStandIn } from '@dev/testing/renderApp'
@@ -16,6 +17,17 @@ test('pressing a tile switches the hourly chart and the sources to its metric', 
 
   expect(screen.getByRole('adjustable', { name: 'Orders by hour' })).toBeOnTheScreen()
   expect(screen.getByText('Orders by source')).toBeOnTheScreen()
+})
+
+test('a tile in a short window has its change beside its label', async () => {
+  const app = await renderLive()
+
+  Dimensions.set({ window: { width: 360, height: 640, scale: 2, fontScale: 1 } })
+  await app.advanceTime(1)
+
+  expect(await screen.findByRole('button', { name: /^Goods value/ })).toHaveTextContent(
+    'Goods value▲ 8.4%¥2,400Import1,800Export600',
+  )
 })
 
 test('sources that are not counted are marked', async () => {
