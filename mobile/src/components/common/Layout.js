@@ -3,9 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useIsTablet } from '@/hooks/useIsTablet'
 import { spacing } from '@/theme'
 
-// Below this window width, columns are equal, because a narrower one could not hold its controls.
-const UNEQUAL_COLUMNS_MIN_WIDTH = 720
-
 export function Stack({ gap = spacing.md, style, ...viewProps }) {
   return <View {...viewProps} style={[{ gap }, style]} />
 }
@@ -24,15 +21,12 @@ export function Columns({
   isFullHeight = false,
   isStackedInPortrait = false,
 }) {
-  const { width, height, fontScale } = useWindowDimensions()
+  const { width, height } = useWindowDimensions()
   const isSideBySide = useIsTablet() && (width > height || !isStackedInPortrait)
-  const getColumnStyle = (flex) => ({
-    flex: width < UNEQUAL_COLUMNS_MIN_WIDTH * fontScale ? 1 : flex,
-  })
   return (
     <Stack style={[isSideBySide && styles.columns, isFullHeight && styles.fullHeight]}>
-      <Stack style={isSideBySide && getColumnStyle(leftFlex)}>{left}</Stack>
-      <Stack style={isSideBySide && [getColumnStyle(rightFlex), isFullHeight && styles.rightPane]}>
+      <Stack style={isSideBySide && { flex: leftFlex }}>{left}</Stack>
+      <Stack style={isSideBySide && [{ flex: rightFlex }, isFullHeight && styles.rightPane]}>
         {right}
       </Stack>
     </Stack>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import { getReport, listReports } from '@/api/reports'
 import {
@@ -23,6 +23,9 @@ import { ReportForm } from './ReportForm'
 import { ReportList } from './ReportList'
 import { ReportPane } from './ReportPane'
 import { useReportGeneration } from './useReportGeneration'
+
+// Below this width, times the font scale, two panes cannot hold the form and a report's tables.
+const SPLIT_LAYOUT_MIN_WIDTH = 720
 
 function openReport(report) {
   router.navigate(`/reports/${report.id}`)
@@ -111,7 +114,9 @@ function TabletLayout({ listQuery, canCreateReports }) {
 }
 
 export function ReportsScreen() {
-  const Layout = useIsTablet() ? TabletLayout : PhoneLayout
+  const { width, fontScale } = useWindowDimensions()
+  const isSplit = useIsTablet() && width >= SPLIT_LAYOUT_MIN_WIDTH * fontScale
+  const Layout = isSplit ? TabletLayout : PhoneLayout
   const { canCreateReports } = usePermissions()
   const listQuery = useZoneInfiniteQuery('reports', listReports)
   return (
