@@ -21,8 +21,10 @@ def test_validation_error_omits_submitted_values(anonymous_client):
     assert "a-password" not in response.text
 
 
-def test_declared_body_over_limit_is_refused(anonymous_client):
-    response = anonymous_client.post("/auth/login", content=b" " * (MAX_BODY_BYTES + 1))
+def test_declared_size_over_limit_is_refused_before_the_body_is_read(anonymous_client):
+    headers = {"Content-Length": str(MAX_BODY_BYTES + 1)}
+
+    response = anonymous_client.post("/auth/login", content=b"{}", headers=headers)
 
     assert response.status_code == 413
     assert response.json()["code"] == "request_too_large"

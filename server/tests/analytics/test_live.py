@@ -98,13 +98,18 @@ def test_uncounted_source_has_a_subtotal_outside_the_tiles(session, create_clien
     }
 
 
-def test_other_zones_and_monthly_totals_are_not_counted(session, zone, other_zone, client):
+def test_other_zone_is_not_counted(session, other_zone, client):
     add_trade_record(session, other_zone, "2026-04-11T09:00")
-    add_monthly_record(session, zone, "2026-04")
 
     live = get_live(client)
 
-    assert (live["hasRecords"], get_goods_value_tile(live)["value"]) == (False, None)
+    assert (live["hasRecords"], live["latestDataDate"]) == (False, None)
+
+
+def test_monthly_total_is_not_counted(session, zone, client):
+    add_monthly_record(session, zone, "2026-04")
+
+    assert get_goods_value_tile(get_live(client))["value"] is None
 
 
 def test_latest_data_date_is_never_in_the_future(session, zone, client):

@@ -8,8 +8,7 @@ from tallyport.forecast.runs import LEASE_DURATION
 from tallyport.models.forecast import ForecastRun
 from tallyport.models.records import MonthlyRecord
 from tests.analytics.factories import add_monthly_records
-from tests.concurrency import run_concurrently
-from tests.forecast.polling import wait_until
+from tests.concurrency import run_concurrently, wait_until
 
 pytestmark = pytest.mark.usefixtures("history", "set_computation_hook")
 

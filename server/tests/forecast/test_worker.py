@@ -10,7 +10,9 @@ import pytest
 from scripts.databases import SERVER_DIRECTORY, LocalSettings
 from tallyport.clock import get_system_time
 from tallyport.job_queue import RedisJobQueue
-from tests.forecast.polling import wait_until
+from tests.concurrency import wait_until
+from tests.imports.factories import build_trade_csv, import_file
+from tests.imports.queries import get_history_total
 
 
 @pytest.fixture
@@ -28,9 +30,18 @@ def connect_queue(job_queue):
 
 
 @pytest.fixture
+def unreachable_redis_socket(connect_queue):
+    """The queue's address. It refuses connections until `listen` is called, and never answers."""
+    with socket.socket() as server_socket:
+        server_socket.bind(("127.0.0.1", 0))
+        connect_queue(f"redis://127.0.0.1:{server_socket.getsockname()[1]}")
+        yield server_socket
+
+
+@pytest.fixture
 def worker(session, database_url, connect_queue, tmp_path):
     redis_url = LocalSettings().redis_url
-    if redis_url is None:
+    if not redis_url:
         pytest.skip("REDIS_URL is not set")
     connect_queue(redis_url)
     environment = os.environ | {"DATABASE_URL": database_url, "REDIS_URL": redis_url}
@@ -41,7 +52,8 @@ def worker(session, database_url, connect_queue, tmp_path):
         subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=environment, stderr=log) as process,
     ):
         try:
-            wait_until(lambda: "Starting worker" in log_path.read_text())
+            wait_until(lambda: process.poll() or "Starting worker" in log_path.read_text())
+            assert process.returncode is None, log_path.read_text()
             yield process
         finally:
             process.terminate()
@@ -59,19 +71,23 @@ def test_worker_completes_run_with_bundled_series(history, worker, queue_run, ge
 
 @pytest.mark.parametrize("is_listening", [False, True], ids=["refused", "unresponsive"])
 def test_unreachable_redis_fails_run_and_releases_zone(
-    monkeypatch, history, connect_queue, queue_run, get_forecast, is_listening
+    monkeypatch, history, unreachable_redis_socket, queue_run, get_forecast, is_listening
 ):
     monkeypatch.setattr("tallyport.job_queue.ENQUEUE_TIMEOUT_SECONDS", 0.2)
-    with socket.socket() as server_socket:
-        server_socket.bind(("127.0.0.1", 0))
-        if is_listening:
-            server_socket.listen()
-        connect_queue(f"redis://127.0.0.1:{server_socket.getsockname()[1]}")
+    if is_listening:
+        unreachable_redis_socket.listen()
 
-        status_codes = [queue_run().status_code for _ in range(2)]
+    status_codes = [queue_run().status_code for _ in range(2)]
 
     run = get_forecast()["latestRun"]
     assert (status_codes, run["state"], run["error"]) == ([202, 202], "failed", "queue_unavailable")
+
+
+@pytest.mark.usefixtures("unreachable_redis_socket")
+def test_import_and_read_work_while_redis_is_unreachable(client):
+    import_file(client, build_trade_csv())
+
+    assert get_history_total(client) == 100
 
 
 def test_api_does_not_import_model_libraries():

@@ -1,5 +1,6 @@
 """Builds CSV files and sends them through the import routes."""
 
+MACRO_HEADER = "month,scope,direction,goodsValue\n"
 TRADE_ROW = {
     "occurredAt": "2026-03-01T09:05:00",
     "direction": "import",

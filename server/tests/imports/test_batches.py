@@ -72,6 +72,14 @@ def test_series_code_takes_the_spelling_that_the_zone_has(client, session):
     assert session.exec(select(ExternalSeries.series_code)).all() == ["CPI", "CPI"]
 
 
+def test_series_code_ignores_the_spelling_of_another_zone(client, create_client, other_zone):
+    import_file(create_client(other_zone), SERIES_CSV.lower(), "externalSeries")
+
+    [row] = preview_file(client, SERIES_CSV, "externalSeries")["rows"]
+
+    assert row["cells"]["seriesCode"] == "CPI"
+
+
 def test_commit_without_a_valid_row_is_refused(client):
     response = post_commit(client, preview_file(client, build_trade_csv({"goodsValue": "inf"})))
 

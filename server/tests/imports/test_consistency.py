@@ -1,13 +1,11 @@
 """Records and aggregates stay consistent under any order of writes, concurrency and faults."""
 
-from contextlib import contextmanager
 from datetime import datetime, timedelta
 from functools import partial
 
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
-from sqlalchemy import event
 from sqlmodel import func, select
 
 from tallyport.models.records import TradeRecord
@@ -21,6 +19,7 @@ from tests.imports.factories import (
     preview_file,
 )
 from tests.imports.queries import assert_aggregates_match_records, get_history_total, list_batches
+from tests.statement_hooks import terminate_connection_before
 
 # Daylight saving time starts and ends in New York within a few hours of these instants.
 TRANSITIONS = [datetime.fromisoformat(f"2026-{day}T06:30Z") for day in ("03-08", "11-01")]
@@ -64,20 +63,6 @@ def test_aggregates_equal_the_sums_of_the_remaining_records(
     record_count = session.exec(select(func.count()).where(TradeRecord.zone_id == zone.id)).one()
     remaining_batches = [batch for batch in list_batches(client) if batch["status"] == "committed"]
     assert record_count == sum(batch["rowsOk"] for batch in remaining_batches)
-
-
-@contextmanager
-def terminate_connection_before(app, statement_text):
-    """End the request's database connection just before it runs the matching statement."""
-
-    def terminate_connection(connection, cursor, statement, *arguments):
-        if statement_text in statement:
-            cursor.execute("SELECT pg_terminate_backend(pg_backend_pid())")
-
-    engine = app.state.services.database.engine
-    event.listen(engine, "before_cursor_execute", terminate_connection)
-    yield
-    event.remove(engine, "before_cursor_execute", terminate_connection)
 
 
 parametrize_failing_statement = pytest.mark.parametrize(

@@ -2,6 +2,7 @@ import pytest
 
 from tests.factories import create_zone
 from tests.imports.factories import (
+    MACRO_HEADER,
     build_trade_csv,
     delete_batch,
     import_file,
@@ -10,7 +11,6 @@ from tests.imports.factories import (
 )
 from tests.imports.queries import get_history_total, list_causes, list_rejected_rows
 
-MACRO_HEADER = "month,scope,direction,goodsValue\n"
 ROW_PAIRS = {
     "same key": ({}, {"goodsValue": "7"}, ["duplicate_row"]),
     "same instant in UTC": ({}, {"occurredAt": "2026-03-01T01:05:00Z"}, ["duplicate_row"]),
@@ -135,6 +135,13 @@ def test_monthly_records_are_unique_by_month_scope_and_direction(client):
         [],
         ["duplicate_month"],
     ]
+
+
+def test_monthly_record_of_another_zone_is_no_duplicate(client, create_client, other_zone):
+    content = f"{MACRO_HEADER}2026-01,zone,import,5\n"
+    import_file(create_client(other_zone), content, "macro")
+
+    assert preview_file(client, content, "macro")["rowsOk"] == 1
 
 
 def test_series_has_one_value_for_each_month(client):

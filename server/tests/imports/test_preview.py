@@ -9,6 +9,7 @@ from tallyport.imports.staging import pop_staged_table
 from tallyport.models.imports import ImportType
 from tests.factories import create_zone
 from tests.imports.factories import (
+    MACRO_HEADER,
     build_trade_csv,
     delete_batch,
     import_file,
@@ -18,7 +19,6 @@ from tests.imports.factories import (
 from tests.imports.queries import dump_database, get_history_total, list_batches
 
 MALL_SALES_CSV = "occurredAt,category,orderCount,goodsValue\n2026-03-01,Toys,1,5\n"
-MACRO_HEADER = "month,scope,direction,goodsValue\n"
 
 
 def test_preview_summarizes_the_valid_rows(client):
@@ -82,10 +82,25 @@ def test_preview_lists_only_new_categories(client):
     assert preview["newCategories"] == ["Toys"]
 
 
-def test_category_of_a_deleted_batch_is_new_again(client):
+def test_category_of_another_zone_is_new(client, create_client, other_zone):
+    import_file(create_client(other_zone), build_trade_csv({"category": "TOYS"}))
+
+    assert preview_file(client, build_trade_csv())["newCategories"] == ["Toys"]
+
+
+def test_category_of_a_deleted_batch_is_new_again(client, create_client, other_zone):
+    import_file(create_client(other_zone), build_trade_csv({"category": "TOYS"}))
     delete_batch(client, import_file(client, build_trade_csv({"category": "TOYS"})))
 
     assert preview_file(client, build_trade_csv())["newCategories"] == ["Toys"]
+
+
+def test_deletion_in_another_zone_keeps_the_categories(client, create_client, other_zone):
+    import_file(client, build_trade_csv())
+    other_client = create_client(other_zone)
+    delete_batch(other_client, import_file(other_client, build_trade_csv()))
+
+    assert preview_file(client, build_trade_csv({"source": "mall"}))["newCategories"] == []
 
 
 def test_chosen_encoding_replaces_the_detected_one(client):
@@ -130,6 +145,12 @@ def test_preview_reports_an_overlap_with_the_other_import_type_of_the_mall(clien
 def test_source_that_is_not_counted_is_no_overlap(session, create_client, counted_source):
     client = create_client(create_zone(session, counted_sources=[counted_source]))
     import_file(client, build_trade_csv())
+
+    assert preview_file(client, MALL_SALES_CSV, "categorySales")["overlaps"] == []
+
+
+def test_records_of_another_zone_are_no_overlap(client, create_client, other_zone):
+    import_file(create_client(other_zone), build_trade_csv({}, {"source": "mall"}))
 
     assert preview_file(client, MALL_SALES_CSV, "categorySales")["overlaps"] == []
 

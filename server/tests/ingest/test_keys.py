@@ -1,8 +1,12 @@
+import logging
+
 import pytest
 
 from tallyport.ingest import keys
+from tallyport.models.imports import IngestKey
 from tests.imports.queries import dump_database, get_history_total
 from tests.ingest.factories import INGEST_PATH, build_headers, build_record, post_key
+from tests.statement_hooks import terminate_connection_before
 
 
 def list_keys(client):
@@ -21,6 +25,19 @@ def test_key_is_stored_hashed(session, key):
 
     assert key["id"] in database_text
     assert key["key"] not in database_text
+
+
+def test_log_of_a_failed_request_contains_neither_key_nor_hash(
+    app, key, session, send_records, caplog
+):
+    caplog.set_level(logging.DEBUG)
+
+    with terminate_connection_before(app, "FROM ingest_keys"):
+        send_records(build_record())
+
+    secrets = [key["key"], session.get(IngestKey, key["id"]).key_hash]
+    assert "Database operation failed" in caplog.text
+    assert [secret for secret in secrets if secret in caplog.text] == []
 
 
 def test_list_shows_the_last_use_in_zone_time(client, clock, send_records):

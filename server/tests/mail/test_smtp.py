@@ -11,12 +11,9 @@ from tests.auth.factories import (
     post_refresh,
     put_password,
 )
-
-INVITED_EMAIL = "invited@example.com"
-
-
-def post_invitation(client):
-    return client.post("/members", json={"email": INVITED_EMAIL, "role": "operator"})
+from tests.imports.factories import build_trade_csv, import_file
+from tests.imports.queries import get_history_total
+from tests.members.factories import INVITED_EMAIL, post_invitation
 
 
 def test_invited_user_has_access_from_sign_in_until_removal(client, anonymous_client, smtp_server):
@@ -82,6 +79,14 @@ def test_smtp_outage_rolls_back_invitation(client, smtp_server):
 
     assert (response.status_code, response.json()["code"]) == (503, "mail_unavailable")
     assert client.get("/members").json()["totalCount"] == 1
+
+
+def test_import_and_read_work_during_smtp_outage(client, smtp_server):
+    smtp_server.stop()
+
+    import_file(client, build_trade_csv())
+
+    assert get_history_total(client) == 100
 
 
 def test_invitation_reports_refused_recipient(client, smtp_server):

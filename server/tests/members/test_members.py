@@ -4,15 +4,11 @@ import pytest
 from sqlmodel import select
 
 from tallyport.enums import MemberStatus, Role
+from tallyport.members.invitations import INVITER_LIMIT
 from tallyport.models.zones import Member
 from tests.concurrency import run_concurrently
 from tests.factories import create_member
-
-EMAIL = "invited@example.com"
-
-
-def post_invitation(client, **overrides):
-    return client.post("/members", json={"email": EMAIL, "role": "operator"} | overrides)
+from tests.members.factories import post_invitation
 
 
 def demote_member(client, member):
@@ -86,6 +82,16 @@ def test_invitation_is_mailed_at_most_five_times_an_hour(client, session, zone, 
 
     assert statuses == [204] * 5 + [429]
     assert [mail.recipient for mail in mail_sender.outbox] == [member.email] * 5
+
+
+def test_steward_sends_at_most_fifty_invitations_an_hour(client, session, clock):
+    for _ in range(49):
+        INVITER_LIMIT.consume_quota(session, subject=client.member.email, now=clock())
+    session.commit()
+
+    responses = [post_invitation(client, email=f"{name}@example.com") for name in "ab"]
+
+    assert [response.status_code for response in responses] == [201, 429]
 
 
 def test_resend_refuses_active_member(client):

@@ -66,6 +66,13 @@ def test_monthly_record_marks_report(client, session, zone):
     assert has_data_changed(client)
 
 
+def test_data_of_another_zone_does_not_mark_report(client, session, other_zone):
+    add_trade_record(session, other_zone, "2026-03-05")
+    add_monthly_record(session, other_zone, "2026-03")
+
+    assert not has_data_changed(client)
+
+
 def test_change_of_counted_sources_marks_report(client, session, zone):
     zone.counted_sources = ["mall"]
     save_row(session, zone)

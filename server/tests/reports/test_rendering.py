@@ -161,6 +161,27 @@ def test_outlook_names_scope_and_metric(client, session, zone, forecast, english
     assert chinese in text
 
 
+def test_outlook_names_run_date(client, session, zone, clock):
+    add_trade_record(session, zone, "2026-03-05")
+    add_done_forecast(session, zone)
+    clock.advance_time(days=5)
+
+    assert "The forecast made on 11 April 2026" in generate_text(client)
+
+
+def test_notes_name_counted_sources(create_client, session):
+    zone = create_zone(session, counted_sources=["customs", "mall"])
+    add_trade_record(session, zone, "2026-03-05")
+
+    assert "The figures count customs and mall records." in generate_text(create_client(zone))
+
+
+def test_notes_count_days_with_records(client, session, zone):
+    add_daily_records(session, zone, "2026-03-05", "2026-03-07")
+
+    assert "trade records for 3 of the month’s 31 days." in generate_text(client)
+
+
 def test_user_text_is_escaped(create_client, session):
     zone = create_zone(session, name="*Zone* #", tax_rate_note="9%\n\n```chart:trend\n{{ 1 }}")
     add_trade_record(session, zone, "2026-03-05", category="<b>A</b> | B")

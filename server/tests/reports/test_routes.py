@@ -1,9 +1,10 @@
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import pytest
 
 from tallyport.enums import Role
 from tests.analytics.factories import add_monthly_record, add_trade_record
+from tests.concurrency import run_concurrently
 from tests.reports.queries import generate_report, list_reports, post_report
 
 
@@ -56,8 +57,7 @@ def test_regeneration_adds_version_with_new_date(client, clock):
 
 
 def test_concurrent_requests_get_consecutive_versions(client):
-    with ThreadPoolExecutor(max_workers=5) as executor:
-        reports = list(executor.map(generate_report, [client] * 5))
+    reports = run_concurrently(*[partial(generate_report, client)] * 5)
 
     assert sorted(report["version"] for report in reports) == [1, 2, 3, 4, 5]
 

@@ -7,6 +7,7 @@ from tests.analytics.factories import (
     add_monthly_record,
     add_trade_records,
 )
+from tests.analytics.history.queries import get_history
 from tests.reports.queries import generate_report
 
 
@@ -26,17 +27,9 @@ def test_history_analysis_and_report_give_one_total(client, session, zone):
         {"occurred_at": "2025-06-30T23:59", "goods_value": "0.455", "direction": "export"},
     ]
     add_trade_records(session, zone, rows)
-    history_query = {
-        "scope": "zone",
-        "granularity": "month",
-        "startDate": "2025-04-01",
-        "endDate": "2025-06-30",
-        "direction": "both",
-        "metric": "goodsValue",
-    }
 
     totals = {
-        client.get("/history", params=history_query).json()["total"],
+        get_history(client, "month", "2025-Q2")["total"],
         get_analysis(client, "2025-Q2", dimension="time")["total"],
         get_analysis(client, "2025-Q2", dimension="category")["total"],
         generate_summary(client, "2025-Q2")["totals"]["goodsValue"]["value"],

@@ -1,23 +1,15 @@
 import pytest
 
-from tallyport.models.imports import BatchStatus, ImportBatch, ImportType
+from tallyport.models.imports import BatchStatus, ImportType
+from tests.analytics.factories import create_batch
 from tests.factories import save_row
-from tests.fakes import DEFAULT_TIME
 
 NEW_ZONE = {"name": "New Zone", "currency": "CNY", "timeZone": "Asia/Shanghai"}
 
 
 def add_batch(session, zone, *, import_type=ImportType.TRADE, status=BatchStatus.COMMITTED):
-    batch = ImportBatch(
-        zone_id=zone.id,
-        type=import_type,
-        status=status,
-        file_name="records.csv",
-        rows_ok=1,
-        rows_rejected=0,
-        created_by="steward@example.com",
-        created_at=DEFAULT_TIME,
-    )
+    batch = create_batch(session, zone, import_type, row_count=1)
+    batch.status = status
     save_row(session, batch)
 
 

@@ -52,6 +52,15 @@ def test_default_is_last_ended_period_with_data_else_running_period(
     assert get_analysis(client, periodType=period_type)["periodKey"] == expected
 
 
+def test_quarter_boundary_is_the_zones_midnight(client, session, zone):
+    add_trade_record(session, zone, "2025-03-31T15:59:59Z", goods_value=10)
+    add_trade_record(session, zone, "2025-03-31T16:00:00Z", goods_value=20)
+
+    totals = [get_analysis(client, period_key)["total"] for period_key in ("2025-Q1", "2025-Q2")]
+
+    assert totals == ["10.00", "20.00"]
+
+
 def test_period_keys_are_periods_with_data_and_running_period(client, session, zone):
     add_trade_record(session, zone, "2026-02-10")
     add_monthly_record(session, zone, "2025-12")

@@ -1,6 +1,4 @@
-from tests.analytics.factories import (
-    parse_range,
-)
+from tests.analytics.factories import parse_range
 
 
 def request_history(client, granularity, start_key, end_key=None, **parameters):

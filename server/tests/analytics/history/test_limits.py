@@ -1,9 +1,6 @@
 import pytest
 
-from tests.analytics.factories import (
-    add_monthly_record,
-    add_trade_record,
-)
+from tests.analytics.factories import add_monthly_record, add_trade_record
 from tests.analytics.history.queries import get_history, request_history
 
 

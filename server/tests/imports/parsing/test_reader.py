@@ -50,6 +50,13 @@ def test_row_is_rejected_with_its_cause(overrides, column, cause):
     assert list_rejections(parse_file(build_trade_csv(overrides, {}))) == [(2, column, cause)]
 
 
+def test_comma_file_has_digit_grouping_but_no_decimal_comma():
+    parsed = parse_file(build_trade_csv({"goodsValue": '"12,345.60"'}, {"goodsValue": '"12,34"'}))
+
+    assert parsed.list_valid_values("goodsValue") == ["12345.60"]
+    assert list_rejections(parsed) == [(3, "goodsValue", "invalid_number")]
+
+
 @pytest.mark.parametrize("goods_value", ["12,345.60", "12,34"])
 def test_unquoted_comma_is_rejected_although_the_last_cell_is_blank(goods_value):
     content = build_trade_csv({}, {"goodsValue": goods_value, "buyerAgeBand": ""})
