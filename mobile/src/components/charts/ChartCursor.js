@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native'
 import { isMissing } from '@/utils/numberFormat'
 
 import { createYScale } from './geometry/layout'
-import { getPlotValues } from './geometry/series'
 
 const MARKER_SIZE = 12
 const MARKED_SERIES_TYPES = ['line', 'area', 'dashed']
@@ -29,14 +28,14 @@ export function ChartCursor({ layout, series, palette, point, x }) {
       <View style={[column, { left: x - 0.5, width: 1, backgroundColor: palette.text }]} />
       {series
         .filter(({ type, key }) => MARKED_SERIES_TYPES.includes(type) && !isMissing(point[key]))
-        .map(({ key, baseKey, color }) => (
+        .map(({ key, color }) => (
           <View
             key={key}
             style={[
               styles.marker,
               {
                 left: x,
-                top: yScale(getPlotValues([point], { key, baseKey })[0]),
+                top: yScale(Number(point[key])),
                 backgroundColor: color,
                 borderColor: palette.background,
               },

@@ -13,13 +13,10 @@ import { formatHour } from './hourFormat'
 
 const CHART_HEIGHTS = { shortWindow: 132, phone: 170, tablet: 300 }
 
-/** Exports are stacked on imports, so the upper line is comparable with the previous day's total. */
 function buildSeries(isToday, t) {
-  const [importSeries, exportSeries] = buildDirectionSeries(t, 'area')
   return [
-    importSeries,
-    { ...exportSeries, baseKey: importSeries.key },
-    { key: 'value', label: t('terms.total'), type: 'tooltip' },
+    ...buildDirectionSeries(t, 'line'),
+    { key: 'value', label: t('terms.total'), color: seriesColors.total, type: 'area' },
     {
       key: 'previousDayValue',
       label: t(isToday ? 'live.yesterdayTotal' : 'live.previousDayTotal'),

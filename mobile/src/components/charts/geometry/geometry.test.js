@@ -131,14 +131,6 @@ describe('series', () => {
     expect(path.d.match(/[ML]/g)).toEqual(['M', 'L'])
   })
 
-  test('extends the axis to the top of stacked areas', () => {
-    const { layout } = createChart({
-      points: [{ label: 'a', base: '60', value: '40' }],
-      series: [{ ...LINE, type: 'area', baseKey: 'base' }],
-    })
-    expect(layout.domain).toEqual([0, 100])
-  })
-
   test('starts a joined series at the last value of the other', () => {
     const points = [{ actual: '1' }, { actual: '2' }, { predicted: '3' }]
     expect(getPlotValues(points, { key: 'predicted', joinsKey: 'actual' })).toEqual([null, 2, 3])

@@ -15,8 +15,8 @@ function listPlotValues(points, series) {
   const stackTops = stackBars(points, series)
     .flat()
     .map(({ end }) => end)
-  const values = getDrawnSeries(series).flatMap(({ key, upperKey, baseKey }) => [
-    ...getPlotValues(points, { key, baseKey }),
+  const values = getDrawnSeries(series).flatMap(({ key, upperKey }) => [
+    ...getPlotValues(points, { key }),
     ...getPlotValues(points, { key: upperKey }),
   ])
   return [...stackTops, ...values].filter((value) => value !== null)

@@ -13,7 +13,6 @@ import { isMissing } from '@/utils/numberFormat'
  *   `tooltip` series is not drawn.
  * @property {string} key Property of each point that holds the value, or a band's lower bound.
  * @property {string} [upperKey] Property that holds a band's upper bound.
- * @property {string} [baseKey] Key of the series on which an area is stacked.
  * @property {string} [joinsKey] Key of the series from whose last value this one is drawn.
  * @property {string} label
  * @property {string} [color]
@@ -22,11 +21,11 @@ import { isMissing } from '@/utils/numberFormat'
 export const UNFINISHED_OPACITY = 0.35
 
 /** Returns the values to draw as floats, which are precise enough for coordinates. */
-export function getPlotValues(points, { key, baseKey, joinsKey }) {
+export function getPlotValues(points, { key, joinsKey }) {
   const joinIndex = points.findLastIndex((point) => !isMissing(point[joinsKey]))
   return points.map((point, index) => {
     const value = index === joinIndex ? (point[key] ?? point[joinsKey]) : point[key]
-    return isMissing(value) ? null : Number(value) + Number(point[baseKey] ?? 0)
+    return isMissing(value) ? null : Number(value)
   })
 }
 

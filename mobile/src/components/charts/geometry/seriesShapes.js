@@ -6,7 +6,7 @@ import { getPlotValues, stackBars, UNFINISHED_OPACITY } from './series'
 const BAR_WIDTH_RATIO = 0.68
 const MAX_BAR_WIDTH = 48
 const BAR_RADIUS = 4
-const AREA_OPACITY = 0.16
+const AREA_OPACITY = 0.1
 const DOT_RADIUS_EM = 0.27
 const STROKE_WIDTH_EM = 0.18
 const MIN_STROKE_WIDTH = 1.25
@@ -121,9 +121,7 @@ function buildLineShapes(chart, lineSeries) {
 
 function buildAreaShapes(chart, areaSeries) {
   const values = getFinishedValues(chart.points, areaSeries)
-  const baseline = getPlotValues(chart.points, { key: areaSeries.baseKey }).map(
-    (value) => value ?? chart.layout.domain[0],
-  )
+  const baseline = values.map(() => chart.layout.domain[0])
   const d = buildAreaPath(chart.layout, baseline, values)
   return [
     { tag: 'path', d, fill: areaSeries.color, fillOpacity: AREA_OPACITY },
