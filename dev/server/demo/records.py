@@ -21,6 +21,7 @@ HOUR_WEIGHTS = (
     *(20, 12, 8, 7, 7, 9, 17, 32, 58, 84, 100, 96),
     *(76, 84, 96, 90, 82, 72, 64, 70, 86, 92, 68, 40),
 )
+WEIGHTED_HOURS = [hour for hour, weight in enumerate(HOUR_WEIGHTS) for _ in range(weight)]
 NATIONAL_SCALE = {Direction.IMPORT: 250, Direction.EXPORT: 900}
 
 
@@ -32,7 +33,7 @@ def generate_trade_rows(day: date, *, reference_date: date) -> list[Row]:
     rows = []
     for category in CATEGORIES:
         order_count = compute_order_count(category, day, reference_date=reference_date)
-        order_count *= generate_month_noise(day, category)
+        order_count *= generate_noise(day, category)
         shares = {
             Direction.IMPORT: 1 - category.export_share,
             Direction.EXPORT: category.export_share,
@@ -48,19 +49,18 @@ def generate_trade_rows(day: date, *, reference_date: date) -> list[Row]:
     return sorted(rows, key=lambda row: row["occurredAt"])
 
 
-def generate_month_noise(day: date, category: Category) -> float:
-    zone_noise = Random(f"{SEED} {day:%Y-%m}").gauss(1, 0.025)
-    return zone_noise * Random(f"{SEED} {day:%Y-%m} {category.name}").gauss(1, 0.025)
+def generate_noise(day: date, category: Category) -> float:
+    day_noise = Random(f"{SEED} {day} noise").gauss(1, 0.04)
+    month_noise = Random(f"{SEED} {day:%Y-%m}").gauss(1, 0.03)
+    category_noise = Random(f"{SEED} {day:%Y-%m} {category.name}").gauss(1, 0.025)
+    return day_noise * month_noise * category_noise
 
 
 def generate_times(random: Random, time_count: int) -> list[time]:
     """Return a stratified sample of the hourly profile, so that few records trace it smoothly."""
-    hours = [hour for hour, weight in enumerate(HOUR_WEIGHTS) for _ in range(weight)]
     quantiles = [(index + random.random()) / time_count for index in range(time_count)]
-    return [
-        time(hours[int(quantile * len(hours))], random.randrange(60), random.randrange(60))
-        for quantile in quantiles
-    ]
+    hours = [WEIGHTED_HOURS[int(quantile * len(WEIGHTED_HOURS))] for quantile in quantiles]
+    return [time(hour, random.randrange(60), random.randrange(60)) for hour in hours]
 
 
 def generate_amounts(

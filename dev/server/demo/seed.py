@@ -15,12 +15,13 @@ from dev.server.demo.records import Row, generate_macro_rows, generate_trade_row
 from tallyport.analytics.periods import DateRange, Period, PeriodType
 from tallyport.auth.passwords import hash_password
 from tallyport.clock import get_system_time
-from tallyport.enums import Language, MemberStatus, Metric, Role
+from tallyport.enums import Language, MemberStatus, Metric, Role, Source
 from tallyport.forecast.job import execute_forecast_run
 from tallyport.forecast.service import create_forecast_run
 from tallyport.imports.service import commit_import_batch, preview_import
+from tallyport.ingest.keys import KEY_PREFIX_LENGTH, hash_key
 from tallyport.models.accounts import User
-from tallyport.models.imports import ImportType
+from tallyport.models.imports import ImportType, IngestKey
 from tallyport.models.zones import Member, Zone
 from tallyport.policies.schemas import PolicyContent
 from tallyport.policies.service import create_policy
@@ -36,6 +37,8 @@ DEMO_ZONE = ZoneCreate(
     time_zone="Asia/Shanghai",
     tax_rate_note="Retail imports pay a combined rate of 9.1%. Exports are exempt.",
 )
+# Fixed, because the database stores only hashes and the live feed needs the keys at every start.
+INGEST_KEYS = {source: f"tpk_demo_{source}" for source in Source}
 HISTORY_MONTH_COUNT = 72
 REPORTS = (
     (PeriodType.YEAR, Role.STEWARD, Language.ENGLISH),
@@ -54,6 +57,7 @@ def seed_demo_zone(engine: Engine, *, now: datetime) -> None:
         zone = create_zone_with_members(session, now=now)
         import_history(session, zone=zone, now=now)
         add_policies(session, zone=zone, now=now)
+        add_ingest_keys(session, zone=zone, now=now)
         for metric in (Metric.ORDER_COUNT, Metric.GOODS_VALUE):
             run = create_forecast_run(session, zone=zone, metric=metric, now=get_system_time())
             session.commit()
@@ -133,6 +137,22 @@ def add_policies(session: Session, *, zone: Zone, now: datetime) -> None:
         issued_on = now.date() - timedelta(days=sample.pop("age_days"))
         content = PolicyContent(**sample, issued_on=issued_on)
         create_policy(session, author=steward, content=content, now=now)
+
+
+def add_ingest_keys(session: Session, *, zone: Zone, now: datetime) -> None:
+    steward = get_member(session, zone=zone, role=Role.STEWARD)
+    session.add_all(
+        IngestKey(
+            zone_id=zone.id,
+            name=f"Demo {source} feed",
+            source=source,
+            key_hash=hash_key(key),
+            key_prefix=key[:KEY_PREFIX_LENGTH],
+            created_by=steward.email,
+            created_at=now,
+        )
+        for source, key in INGEST_KEYS.items()
+    )
 
 
 def add_reports(session: Session, *, zone: Zone) -> None:

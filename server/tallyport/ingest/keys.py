@@ -33,7 +33,7 @@ def create_ingest_key(
         zone_id=zone.id,
         name=name,
         source=source,
-        key_hash=_hash_key(key),
+        key_hash=hash_key(key),
         key_prefix=key[:KEY_PREFIX_LENGTH],
         created_by=created_by,
         created_at=now,
@@ -61,12 +61,12 @@ def revoke_ingest_key(session: Session, *, zone_id: UUID, key_id: UUID, now: dat
 
 
 def authenticate_ingest_key(session: Session, *, key: str) -> IngestKey:
-    ingest_key = session.exec(select(IngestKey).where(IngestKey.key_hash == _hash_key(key))).first()
+    ingest_key = session.exec(select(IngestKey).where(IngestKey.key_hash == hash_key(key))).first()
     if ingest_key is None or ingest_key.revoked_at:
         raise UnauthenticatedError("The bearer token is not an active ingest key")
     return ingest_key
 
 
-def _hash_key(key: str) -> str:
+def hash_key(key: str) -> str:
     """A fast unsalted hash is sufficient, because a key has 256 random bits."""
     return hashlib.sha256(key.encode()).hexdigest()
