@@ -42,6 +42,18 @@ def create_database_if_missing(database_url: str) -> None:
             connection.execute(statement.format(sql.Identifier(name)))
 
 
+def drop_database(database_url: str) -> None:
+    """Avoid FORCE, with which only a superuser can drop a database that autovacuum is using."""
+    name = str(make_url(database_url).database)
+    with connect_to_maintenance_database(database_url) as connection:
+        connection.execute(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = %s AND usename = current_user",
+            [name],
+        )
+        connection.execute(sql.SQL("DROP DATABASE {}").format(sql.Identifier(name)))
+
+
 def create_alembic_config(database_url: str) -> Config:
     return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
 
@@ -61,5 +73,4 @@ def create_temporary_database(name_prefix: str) -> Iterator[str]:
         migrate_database(database_url)
         yield database_url
     finally:
-        with connect_to_maintenance_database(database_url) as connection:
-            connection.execute(sql.SQL("DROP DATABASE {} (FORCE)").format(sql.Identifier(name)))
+        drop_database(database_url)
