@@ -51,11 +51,16 @@ function createEmail() {
   return `user-${randomUUID().slice(0, 8)}@example.com`
 }
 
-/** Returns the one-time code in the newest mail to `email`. */
-function readOneTimeCode(email) {
+async function listMails(email) {
+  const { items } = await anonymousClient.get('/dev/mail', { params: { email } })
+  return items
+}
+
+/** Waits for the code mailed to `email`. The oldest `earlierMailCount` mails are ignored. */
+function readOneTimeCode(email, earlierMailCount = 0) {
   return waitUntil(async () => {
-    const { items } = await anonymousClient.get('/dev/mail', { params: { email } })
-    return items[0]?.body.match(/\b\d{6}\b/)?.[0]
+    const mails = await listMails(email)
+    return mails.length > earlierMailCount && mails[0].body.match(/\b\d{6}\b/)?.[0]
   }, `a one-time code for ${email}`)
 }
 
@@ -74,8 +79,9 @@ async function signInWithPassword(email, password) {
 
 async function signUp(email = createEmail()) {
   await waitForServer()
+  const earlierMails = await listMails(email)
   await anonymousClient.post('/auth/code/request', { email })
-  const code = await readOneTimeCode(email)
+  const code = await readOneTimeCode(email, earlierMails.length)
   return loadAccount(await anonymousClient.post('/auth/code/verify', { email, code }))
 }
 

@@ -2,7 +2,8 @@
 
 import pytest
 
-from tests.mail.smtp_server import SmtpServer
+from tallyport.mail import SmtpMailSender
+from tests.mail.smtp_server import HOST, SmtpServer
 
 
 @pytest.fixture
@@ -14,7 +15,8 @@ def smtp_server():
 
 @pytest.fixture
 def mail_sender(smtp_server):
-    return smtp_server.create_mail_sender()
+    smtp_url = f"smtp://mailer:p%40ss%2Fword@{HOST}:{smtp_server.port}"
+    return SmtpMailSender(smtp_url, "Tallyport <tallyport@example.com>")
 
 
 @pytest.fixture

@@ -7,8 +7,6 @@ import socket
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
 
-from tallyport.mail import SmtpMailSender
-
 HOST = "127.0.0.1"
 
 
@@ -24,10 +22,6 @@ class SmtpServer:
         )
         self.controller.start()
         self.is_running = True
-
-    def create_mail_sender(self):
-        smtp_url = f"smtp://mailer:p%40ss%2Fword@{HOST}:{self.port}"
-        return SmtpMailSender(smtp_url, "Tallyport <tallyport@example.com>")
 
     def stop(self):
         if self.is_running:
