@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
+import { colors } from '@/theme'
 import { createStandInApi } from '@dev/stand-in'
 import { setOrderCount } from '@dev/stand-in/routes/live'
 import { renderWithStandIn } from '@dev/testing/renderApp'
@@ -13,7 +14,7 @@ async function openLiveWithFiveOrders() {
 }
 
 describe('Acceptance check 4: Stale badge', () => {
-  test('three minutes offline mark every tile stale and keep its value', async () => {
+  test('three minutes offline mark every tile stale and keep its value, in grey', async () => {
     const app = await openLiveWithFiveOrders()
 
     await app.setOnline(false)
@@ -22,7 +23,7 @@ describe('Acceptance check 4: Stale badge', () => {
 
     await app.advanceTime(3000)
     expect(screen.getAllByText('Stale')).toHaveLength(4)
-    expect(screen.getByText('5')).toBeOnTheScreen()
+    expect(screen.getByText('5')).toHaveStyle({ color: colors.muted })
   })
 
   test('reconnecting shows the new value without the badge', async () => {

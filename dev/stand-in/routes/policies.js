@@ -14,9 +14,9 @@ export const SAMPLE_POLICY = {
   updatedAt: '2026-04-01T09:00:00+08:00',
 }
 
-function searchPolicies({ state: { policy } }) {
+function searchPolicies({ state: { policy, nextPolicyOffset } }) {
   const items = policy ? [{ ...policy, snippet: 'Sample snippet' }] : []
-  return { ...createPage(items), highlightTerms: [], years: [2025] }
+  return { ...createPage(items), nextOffset: nextPolicyOffset, highlightTerms: [], years: [2025] }
 }
 
 function savePolicy({ state, body }) {
@@ -26,7 +26,7 @@ function savePolicy({ state, body }) {
 
 /** The library holds at most one policy. */
 export function createState() {
-  return { policy: SAMPLE_POLICY }
+  return { policy: SAMPLE_POLICY, nextPolicyOffset: null }
 }
 
 export const routes = [

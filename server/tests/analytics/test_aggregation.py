@@ -44,7 +44,8 @@ def test_deletion_keeps_the_aggregates_of_a_record_whose_metrics_are_zero(sessio
     assert collect_goods_value_sums(session, zone) == {0}
 
 
-def test_deletion_restores_the_time_of_the_newest_remaining_record(session, zone):
+def test_deletion_restores_the_time_of_the_newest_remaining_record(session, zone, other_zone):
+    add_trade_record(session, other_zone, "2026-03-05T10:40Z")
     add_trade_record(session, zone, "2026-03-05T10:10Z")
     batch = add_trade_record(session, zone, "2026-03-05T10:50Z")
     add_trade_record(session, zone, "2026-03-05T10:20Z")

@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
+import { createStandInApi } from '@dev/stand-in'
 import { chooseFilterOption, selectChartPoint } from '@dev/testing/controls'
-import { renderWithServer } from '@dev/testing/renderApp'
+import { renderWithServer, renderWithStandIn } from '@dev/testing/renderApp'
 import { createSteward, importCsv } from '@dev/testing/serverAccounts'
 import { buildTradeCsv } from '@dev/testing/tradeCsv'
 
@@ -117,4 +118,17 @@ test('the shared CSV has a byte order mark, exact values and numeric changes', a
     '2017-04,1.37,,1.37,-98.8,,',
     '合计,171.37,30.00,201.37,,,',
   ])
+})
+
+test('a table of 366 days renders only its first rows at once', async () => {
+  const api = createStandInApi()
+  const [samplePoint] = api.state.history.points
+  api.state.history.points = Array.from({ length: 366 }, (_, index) => ({
+    ...samplePoint,
+    period: new Date(Date.UTC(2024, 0, index + 1)).toISOString().slice(0, 10),
+  }))
+
+  await renderWithStandIn({ api, path: '/history' })
+
+  expect((await screen.findAllByTestId(/^history-row-/)).length).toBeLessThan(50)
 })

@@ -20,6 +20,19 @@ describe('with the server', () => {
     return app
   }
 
+  test('a commit updates the figures of a screen that was already open', async () => {
+    const app = await renderWithServer({ account: await createSteward(), path: '/history' })
+    await screen.findByText('No zone data yet')
+    await app.openLink('/imports')
+    await chooseCsvFile(app, { content: CSV_TEXT })
+
+    await pressButton('Commit 1 row')
+    await screen.findByRole('button', { name: /customs\.csv/ })
+    await app.goBack()
+
+    expect(await screen.findAllByText(/^¥100/)).not.toHaveLength(0)
+  })
+
   test('a file without required columns is refused with their names', async () => {
     await previewFile(CSV_TEXT.replace('freightKg,taxPaid', 'a,b'))
 

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native'
+import { fireEvent, render, screen, within } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 
 import '@/locales'
@@ -23,6 +23,13 @@ describe('Markdown', () => {
     renderMarkdown(source)
 
     expect(screen.getByText(expectedText, { normalizer: (text) => text })).toBeOnTheScreen()
+  })
+
+  test('renders selectable text', () => {
+    renderMarkdown('Article 1')
+
+    const selectableText = within(screen.root.findByProps({ selectable: true }))
+    expect(selectableText.getByText('Article 1')).toBeOnTheScreen()
   })
 
   test('replaces an image with its alt text', () => {

@@ -34,6 +34,7 @@ test('an invited user reaches Home with a code, and is signed out at the refresh
   expect(await screen.findByText(/Your access has been removed/)).toBeOnTheScreen()
   await waitFor(() => expect(app.getPathname()).toBe('/sign-in'))
   expect(app.getRequests('POST /auth/refresh')).toHaveLength(1)
+  expect(app.device.tokens).toBeNull()
 })
 
 test('a changed role shows in the list', async () => {

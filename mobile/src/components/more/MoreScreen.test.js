@@ -47,6 +47,20 @@ describe('zone switch', () => {
     expect(screen.queryByText('Switch zone')).not.toBeOnTheScreen()
   })
 
+  test('shows no cached figure of the previous zone', async () => {
+    const api = createStandInApi()
+    api.state.profile.zones.push(SECOND_ZONE)
+    const app = await renderWithStandIn({ api })
+    await screen.findAllByText(/¥2,400/)
+    await app.setOnline(false)
+    await app.openLink('/zones')
+
+    await pressControl('radio', SECOND_ZONE.name)
+
+    expect(await screen.findByText('Not saved on this device yet')).toBeOnTheScreen()
+    expect(screen.queryByText(/¥2,400/)).not.toBeOnTheScreen()
+  })
+
   test('opens Live for the chosen zone', async () => {
     const api = createStandInApi()
     api.state.profile.zones.push(SECOND_ZONE)

@@ -46,6 +46,20 @@ describe('search', () => {
     ])
   })
 
+  test('appends the next page at the end of the list', async () => {
+    const api = createStandInApi()
+    api.state.nextPolicyOffset = 1
+    const app = await renderWithStandIn({ api, path: '/policies' })
+    const firstRow = await screen.findByTestId('policy-row')
+    api.state.policy = { ...SAMPLE_POLICY, id: 'second-policy', title: 'Second notice' }
+    api.state.nextPolicyOffset = null
+
+    fireEvent(firstRow, 'endReached')
+
+    await waitFor(() => expect(screen.getAllByTestId('policy-row')).toHaveLength(2))
+    expect(app.getRequests('GET /policies').map(({ query }) => query.offset)).toEqual([0, 1])
+  })
+
   test('does not show earlier results for a new search while offline', async () => {
     const app = await renderWithStandIn({ path: '/policies' })
     await screen.findByText(SAMPLE_POLICY.title)

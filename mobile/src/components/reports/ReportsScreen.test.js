@@ -5,8 +5,6 @@ import { SAMPLE_REPORT } from '@dev/stand-in/routes/reports'
 import { pressButton } from '@dev/testing/controls'
 import { renderWithStandIn } from '@dev/testing/renderApp'
 
-const OFFLINE_CACHE_DELAY_MS = 5000
-
 async function renderReports({ role = 'steward', report, ...options } = {}) {
   const api = createStandInApi({ role })
   api.state.report = report === null ? null : { ...SAMPLE_REPORT, ...report }
@@ -88,7 +86,6 @@ test('Generate is disabled offline', async () => {
 test('a report that was opened before is read and shared after a cold start offline', async () => {
   const { app } = await renderReports()
   await openReport()
-  await app.advanceTime(OFFLINE_CACHE_DELAY_MS)
   await app.setOnline(false)
   await app.restart({ path: '/reports' })
 
