@@ -52,5 +52,5 @@ def test_deletion_restores_the_time_of_the_newest_remaining_record(session, zone
 
     delete_records(session, zone_id=zone.id, batch_id=batch.id)
 
-    newest_record_at = session.exec(select(HourlyAggregate.newest_record_at)).one()
-    assert newest_record_at == datetime.fromisoformat("2026-03-05T10:20Z")
+    aggregate = session.exec(select(HourlyAggregate).filter_by(zone_id=zone.id)).one()
+    assert aggregate.newest_record_at == datetime.fromisoformat("2026-03-05T10:20Z")
