@@ -18,10 +18,10 @@ from tallyport.forecast.engine.types import HORIZON_MONTHS, DriverKind
 # The years for which the `holidays` package has the festival's date.
 CALENDAR_YEARS = range(1950, 2101)
 # First and last day of each window, counted from the lunar New Year's Day.
-FESTIVAL_WINDOWS = ((0, 13), (-14, -1), (14, 34))
+FESTIVAL_WINDOWS = ((-14, -1), (0, 13), (14, 34))
 PRIOR_DEVIATIONS = np.array([0.4, 0.1, 0.1, 0.1])
 OUTLIER_PRIOR_DEVIATION = 10.0
-# A driver's direction is that of its first column.
+# A driver's direction is the sign of its net effect: the sum of its columns' coefficients.
 DRIVER_COLUMNS = {DriverKind.WEEKDAY_COUNT: slice(0, 1), DriverKind.SPRING_FESTIVAL: slice(1, 4)}
 MIN_DRIVER_Z_SCORE = 2.5
 
@@ -48,7 +48,7 @@ class CalendarModel:
             if np.abs(self.z_scores[columns]).max() >= MIN_DRIVER_Z_SCORE:
                 regressors = self.regressors[-HORIZON_MONTHS:, columns]
                 log_changes = regressors @ self.coefficients[columns]
-                direction = get_direction(self.coefficients[columns.start])
+                direction = get_direction(self.coefficients[columns].sum())
                 effects.append(Effect(kind, log_changes, lead_months=0, direction=direction))
         return effects
 

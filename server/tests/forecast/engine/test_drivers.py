@@ -1,5 +1,5 @@
 from collections import Counter
-from datetime import date
+from datetime import date, timedelta
 
 import numpy as np
 import pandas as pd
@@ -38,6 +38,11 @@ def count_days_by_month(days):
     return np.array([counts[month] for month in MONTHS])
 
 
+def count_festival_days(first_offset, last_offset):
+    offsets = [timedelta(days) for days in range(first_offset, last_offset + 1)]
+    return count_days_by_month(day + offset for day in FESTIVAL_DATES for offset in offsets)
+
+
 def compute_error(prediction, month_count):
     return compute_mape(TARGET[72:][:month_count], get_predicted_values(prediction)[:month_count])
 
@@ -48,19 +53,21 @@ def univariate_prediction():
 
 
 @pytest.fixture(scope="module")
-def led_prediction():
+def indicator_prediction():
     panel = [build_series("leading", LEADING_VALUES), *build_random_panel(399)]
     return compute_prediction(TARGET[:72], panel)
 
 
-def test_leading_series_is_found_among_400(led_prediction):
-    assert led_prediction.drivers[0] == Driver(
+def test_leading_series_is_found_among_400(indicator_prediction):
+    assert indicator_prediction.drivers[0] == Driver(
         DriverKind.EXTERNAL_SERIES, "leading", 6, DriverDirection.POSITIVE, 1.0
     )
 
 
-def test_leading_series_halves_the_error_within_its_lead(led_prediction, univariate_prediction):
-    assert compute_error(led_prediction, 6) < compute_error(univariate_prediction, 6) / 2
+def test_leading_series_halves_the_error_within_its_lead(
+    indicator_prediction, univariate_prediction
+):
+    assert compute_error(indicator_prediction, 6) < compute_error(univariate_prediction, 6) / 2
 
 
 def test_inverse_series_has_negative_direction():
@@ -75,10 +82,22 @@ def test_leading_series_with_missing_recent_months_is_still_used(univariate_pred
     assert compute_error(prediction, 4) < compute_error(univariate_prediction, 4) / 2
 
 
-def test_copies_of_one_indicator_do_not_narrow_the_interval(led_prediction):
+@pytest.mark.parametrize("last_value", [0, -999_999, 10 * LEADING_VALUES[-1]])
+def test_outlier_in_a_leading_series_does_not_move_the_forecast(last_value, univariate_prediction):
+    series = build_series("leading", np.append(LEADING_VALUES[:-1], last_value))
+
+    values = get_predicted_values(compute_prediction(TARGET[:72], [series]))
+
+    assert values == pytest.approx(get_predicted_values(univariate_prediction), rel=0.05)
+
+
+def test_copies_of_one_indicator_do_not_narrow_the_interval(indicator_prediction):
     copies = [build_series(f"copy_{index}", LEADING_VALUES) for index in range(5)]
 
-    point, expected = compute_prediction(TARGET[:72], copies).points[0], led_prediction.points[0]
+    point, expected = (
+        compute_prediction(TARGET[:72], copies).points[0],
+        indicator_prediction.points[0],
+    )
 
     assert point.upper / point.lower == pytest.approx(expected.upper / expected.lower)
 
@@ -108,12 +127,19 @@ def test_calendar_series_moves_its_own_future_months():
 
 
 def test_spring_festival_trough_is_a_negative_driver():
-    days = [day for start in FESTIVAL_DATES for day in pd.date_range(start, periods=14)]
-    values = build_seasonal_values(84) * 0.97 ** count_days_by_month(days)
+    values = build_seasonal_values(84) * 0.97 ** count_festival_days(0, 13)
 
     assert compute_prediction(values[:72]).drivers == [
         Driver(DriverKind.SPRING_FESTIVAL, None, 0, DriverDirection.NEGATIVE, 1.0)
     ]
+
+
+def test_spring_festival_direction_is_that_of_its_net_effect():
+    effects = 1.005 ** count_festival_days(0, 13) * 0.97 ** count_festival_days(14, 34)
+
+    [driver] = compute_prediction(build_seasonal_values() * effects[:72]).drivers
+
+    assert driver.direction == DriverDirection.NEGATIVE
 
 
 def test_weekday_trade_has_a_positive_weekday_driver():
