@@ -30,7 +30,7 @@ from tallyport.forecast.engine.types import (
 
 INTERVAL_Z_SCORE = 1.2816
 # Real errors have heavier tails than a normal distribution, so their central 80% is narrower.
-INTERVAL_SCALE = 0.85
+INTERVAL_SCALE = 0.9
 
 
 def compute_forecast(forecast_input: ForecastInput) -> ForecastResult:
@@ -102,7 +102,8 @@ def _build_points(
     months: list[date], forecast: NormalForecast, transform: LogTransform
 ) -> list[PredictedPoint]:
     margins = INTERVAL_Z_SCORE * INTERVAL_SCALE * forecast.standard_deviations
-    predicted = transform.invert(forecast.mean).tolist()
-    lower = transform.invert(forecast.mean - margins).tolist()
-    upper = transform.invert(forecast.mean + margins).tolist()
+    mean = transform.clip_predictions(forecast.mean)
+    predicted = transform.invert(mean).tolist()
+    lower = transform.invert(mean - margins).tolist()
+    upper = transform.invert(mean + margins).tolist()
     return [PredictedPoint(*row) for row in zip(months, predicted, lower, upper, strict=True)]

@@ -19,6 +19,8 @@ HISTORIES = {
     "all_zero": np.zeros(72),
     "falling": 720 - 10 * INDEXES,
     "ramping": np.maximum(INDEXES - 59, 0) * 100,
+    "doubling": 100 * 2 ** np.maximum(INDEXES - 65, 0),
+    "new_november_peak": SEASONAL * np.where(np.isin(INDEXES, [58, 70]), 4, 1),
     "spiked": SEASONAL * np.where(INDEXES == 65, 20, 1),
     "constant_with_spike": np.where(INDEXES == 62, 10_000, 100),
     "level_shifted": SEASONAL * np.where(INDEXES >= 66, 3, 1),
@@ -80,6 +82,24 @@ def test_ramping_history_keeps_rising_within_twice_its_last_value():
     values = get_values("ramping")
 
     assert 1200 < values[0] < values[-1] < 2400
+
+
+def test_steady_decline_far_below_the_peak_keeps_its_relative_precision():
+    values = build_seasonal_values(73) * 0.9 ** np.arange(73)
+
+    point = compute_prediction(values[:72]).points[0]
+
+    assert [point.lower, point.upper] == pytest.approx([values[72]] * 2, rel=0.15)
+
+
+def test_doubling_history_is_limited_to_five_times_its_peak():
+    assert get_values("doubling").max() == pytest.approx(5 * 6400)
+
+
+def test_peak_of_the_last_two_novembers_is_repeated():
+    expected = SEASONAL_FUTURE * np.where(np.arange(12) == 10, 4, 1)
+
+    assert get_values("new_november_peak") == pytest.approx(expected, rel=0.06)
 
 
 def test_spike_is_not_repeated():
