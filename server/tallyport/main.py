@@ -1,6 +1,7 @@
 """The API application and its production entry point."""
 
 import gc
+import sys
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -44,6 +45,7 @@ ROUTERS = (
     reports_router,
 )
 GZIP_COMPRESSION_LEVEL = 1
+THREAD_SWITCH_INTERVAL_SECONDS = 0.0005
 
 
 def create_app(
@@ -92,4 +94,6 @@ def create_production_app() -> FastAPI:
     sync_bundled_series(app.state.services.database.engine, now=get_system_time())
     # Otherwise, each full garbage collection traverses every object of the imported libraries.
     gc.freeze()
+    # While a file is parsed, other requests wait this long for the GIL after every socket call.
+    sys.setswitchinterval(THREAD_SWITCH_INTERVAL_SECONDS)
     return app
