@@ -52,7 +52,7 @@ def extract_record_table(grid: Grid, header_index: int, schema: TableSchema) -> 
     total_rows = find_total_rows(rows[0].tolist(), *label_columns)
     surplus_counts = grid.cell_counts[rows.index] - grid.cell_counts.iloc[header_index]
     shifted_rows = find_rows_with_extra_cells(rows, header_row) | find_rows_with_split_numbers(
-        rows, surplus_counts, total_rows, max(number_positions)
+        rows, surplus_counts, total_rows, number_positions
     )
     table = Table(
         lines=rows.index.tolist(),

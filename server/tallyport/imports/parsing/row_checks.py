@@ -9,6 +9,7 @@ from tallyport.imports.parsing.aliases import TOTAL_LABEL_PATTERN
 from tallyport.imports.parsing.rejections import Cause
 
 NUMBER_TAIL_PATTERN = re.compile(r"\d+(\.\d+)?")
+GROUPED_NUMBER_PATTERN = re.compile(r"\D*[1-9]\d{0,2},\d{3}(\.\d+)?")
 
 
 def find_rows_with_extra_cells(rows: pd.DataFrame, header_row: list[str]) -> dict[int, Cause]:
@@ -21,19 +22,24 @@ def find_rows_with_split_numbers(
     rows: pd.DataFrame,
     surplus_counts: "pd.Series[int]",
     total_indexes: Iterable[int],
-    last_number_position: int,
+    number_positions: list[int],
 ) -> dict[int, Cause]:
     """Return, by index, the rows in which an unquoted 1,234.5 shifted a blank last cell.
 
     `surplus_counts` are the numbers of cells beyond the header. Unlike a trailing separator, a
-    split makes a row longer than another record, and puts a number after the last number column.
+    split puts a number after the last number column. It also makes the row longer than another
+    record, unless every record is split.
     """
     record_counts = surplus_counts.drop(rows.index[list(total_indexes)])
-    is_longer = surplus_counts > record_counts[record_counts >= 0].min()
-    if not is_longer.any():
+    record_counts = record_counts[record_counts >= 0]
+    if not record_counts.any():
         return {}
-    has_number = rows[last_number_position + 1].str.fullmatch(NUMBER_TAIL_PATTERN)
-    return _mark_extra_cells(is_longer & has_number)
+    records = rows.loc[record_counts.index]
+    expected_count = (
+        0 if _has_grouping_in_every_row(records, number_positions) else record_counts.min()
+    )
+    has_number = rows[max(number_positions) + 1].str.fullmatch(NUMBER_TAIL_PATTERN)
+    return _mark_extra_cells((surplus_counts > expected_count) & has_number)
 
 
 def find_total_rows(*label_columns: list[str]) -> dict[int, Cause]:
@@ -44,6 +50,17 @@ def find_total_rows(*label_columns: list[str]) -> dict[int, Cause]:
         for index, labels in enumerate(zip(*label_columns, strict=True))
         if not total_labels.isdisjoint(labels)
     }
+
+
+def _has_grouping_in_every_row(rows: pd.DataFrame, number_positions: list[int]) -> bool:
+    """Return whether each row has a number cell that forms 1,234.5 with the next cell."""
+    return all(
+        any(
+            GROUPED_NUMBER_PATTERN.fullmatch(f"{row[position]},{row[position + 1]}")
+            for position in number_positions
+        )
+        for row in rows.itertuples(index=False)
+    )
 
 
 def _mark_extra_cells(mask: "pd.Series[bool]") -> dict[int, Cause]:

@@ -64,11 +64,31 @@ def test_unquoted_comma_is_rejected_although_the_last_cell_is_blank(goods_value)
     assert list_rejections(parse_file(content)) == [(3, None, "extra_cells")]
 
 
+def test_unquoted_grouping_in_every_row_is_rejected_although_the_last_cell_is_blank():
+    content = build_trade_csv(
+        {"goodsValue": "12,345.60", "buyerAgeBand": ""}, {"freightKg": "1,200", "buyerAgeBand": ""}
+    )
+
+    rejections = list_rejections(parse_file(content))
+
+    assert rejections == [(2, None, "extra_cells"), (3, None, "extra_cells")]
+
+
 @pytest.mark.parametrize(
     "rows",
     [
         pytest.param([{}, {"buyerAgeBand": ","}], id="on one row"),
-        pytest.param([{"category": "1901", "buyerAgeBand": ","}], id="with a numeric category"),
+        pytest.param(
+            [
+                {"goodsValue": "612.40", "category": "1901", "buyerAgeBand": ","},
+                {"goodsValue": "88.00", "category": "3304", "buyerAgeBand": ","},
+            ],
+            id="with one row that resembles a grouped number",
+        ),
+        pytest.param(
+            [{"goodsValue": "88", "category": "1901", "buyerAgeBand": ","}],
+            id="with a numeric category",
+        ),
     ],
 )
 def test_trailing_separator_is_not_a_split_number(rows):
@@ -76,7 +96,9 @@ def test_trailing_separator_is_not_a_split_number(rows):
 
 
 def test_total_row_without_the_trailing_separator_rejects_only_itself():
-    content = build_trade_csv({"category": "1901", "buyerAgeBand": ","}, {"category": "Total"})
+    content = build_trade_csv(
+        {"goodsValue": "88", "category": "1901", "buyerAgeBand": ","}, {"category": "Total"}
+    )
 
     assert list_rejections(parse_file(content)) == [(3, None, "total_row")]
 
